@@ -1,0 +1,154 @@
+//! The API's one error format.
+
+use std::collections::BTreeMap;
+
+use axum::Json;
+use axum::http::{Method, StatusCode};
+use axum::response::{IntoResponse, Response};
+use serde::Serialize;
+use utoipa::ToSchema;
+
+pub type ApiResult<T> = Result<T, ApiError>;
+
+#[derive(Debug, thiserror::Error)]
+pub enum ApiError {
+    #[error("{0}")]
+    MalformedRequest(String),
+    #[error("the Authorization header does not name a valid session")]
+    InvalidSession,
+    #[error("email and password do not match an account")]
+    InvalidCredentials,
+    /// Also returned for another user's resource, so that a response does not describe it.
+    #[error("{0} was not found")]
+    NotFound(String),
+    #[error("method {0} is not allowed on this route")]
+    MethodNotAllowed(Method),
+    #[error("email is already registered")]
+    EmailTaken,
+    #[error("{0}")]
+    StaleWrite(String),
+    #[error("{0}")]
+    ResyncRequired(String),
+    #[error("request body exceeds {0} bytes")]
+    BodyTooLarge(usize),
+    #[error("{field} {reason}")]
+    InvalidValue { field: String, reason: String },
+    #[error("{0}")]
+    LimitExceeded(String),
+    #[error("the database is unavailable")]
+    DatabaseUnavailable(#[source] sqlx::Error),
+    #[error("internal server error")]
+    Internal(#[from] anyhow::Error),
+}
+
+/// Stable identifier of an error. The app maps it to the text that the traveller sees.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ErrorCode {
+    MalformedRequest,
+    InvalidSession,
+    InvalidCredentials,
+    NotFound,
+    MethodNotAllowed,
+    EmailTaken,
+    StaleWrite,
+    ResyncRequired,
+    BodyTooLarge,
+    InvalidValue,
+    LimitExceeded,
+    DatabaseUnavailable,
+    InternalError,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct ErrorBody {
+    code: ErrorCode,
+    /// Technical description, for developers.
+    message: String,
+    /// Maps the path of an invalid field to the reason.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    fields: Option<BTreeMap<String, String>>,
+}
+
+impl ApiError {
+    /// `reason` continues a sentence that starts with `field`.
+    pub fn invalid_value(field: impl Into<String>, reason: impl Into<String>) -> Self {
+        Self::InvalidValue {
+            field: field.into(),
+            reason: reason.into(),
+        }
+    }
+
+    fn get_status_and_code(&self) -> (StatusCode, ErrorCode) {
+        use {ErrorCode as Code, StatusCode as Status};
+        match self {
+            Self::MalformedRequest(_) => (Status::BAD_REQUEST, Code::MalformedRequest),
+            Self::InvalidSession => (Status::UNAUTHORIZED, Code::InvalidSession),
+            Self::InvalidCredentials => (Status::UNAUTHORIZED, Code::InvalidCredentials),
+            Self::NotFound(_) => (Status::NOT_FOUND, Code::NotFound),
+            Self::MethodNotAllowed(_) => (Status::METHOD_NOT_ALLOWED, Code::MethodNotAllowed),
+            Self::EmailTaken => (Status::CONFLICT, Code::EmailTaken),
+            Self::StaleWrite(_) => (Status::CONFLICT, Code::StaleWrite),
+            Self::ResyncRequired(_) => (Status::CONFLICT, Code::ResyncRequired),
+            Self::BodyTooLarge(_) => (Status::PAYLOAD_TOO_LARGE, Code::BodyTooLarge),
+            Self::InvalidValue { .. } => (Status::UNPROCESSABLE_ENTITY, Code::InvalidValue),
+            Self::LimitExceeded(_) => (Status::UNPROCESSABLE_ENTITY, Code::LimitExceeded),
+            Self::DatabaseUnavailable(_) => {
+                (Status::SERVICE_UNAVAILABLE, Code::DatabaseUnavailable)
+            }
+            Self::Internal(_) => (Status::INTERNAL_SERVER_ERROR, Code::InternalError),
+        }
+    }
+}
+
+impl IntoResponse for ApiError {
+    fn into_response(self) -> Response {
+        let (status, code) = self.get_status_and_code();
+        let message = self.to_string();
+        // Causes are logged with Display: the Debug form of a database error includes row values.
+        let fields = match self {
+            Self::InvalidValue { field, reason } => Some(BTreeMap::from([(field, reason)])),
+            Self::DatabaseUnavailable(cause) => {
+                tracing::error!("{message}: {cause}");
+                None
+            }
+            Self::Internal(cause) => {
+                tracing::error!("{message}: {cause:#}");
+                None
+            }
+            _ => None,
+        };
+        (
+            status,
+            Json(ErrorBody {
+                code,
+                message,
+                fields,
+            }),
+        )
+            .into_response()
+    }
+}
+
+impl From<sqlx::Error> for ApiError {
+    fn from(error: sqlx::Error) -> Self {
+        if is_unavailability_error(&error) {
+            Self::DatabaseUnavailable(error)
+        } else {
+            Self::Internal(error.into())
+        }
+    }
+}
+
+fn is_unavailability_error(error: &sqlx::Error) -> bool {
+    /// Connection exception, insufficient resources and operator intervention.
+    const SQLSTATE_CLASSES: [&str; 3] = ["08", "53", "57"];
+    match error {
+        sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
+        sqlx::Error::Database(error) => error
+            .code()
+            .is_some_and(|code| SQLSTATE_CLASSES.iter().any(|class| code.starts_with(class))),
+        _ => false,
+    }
+}

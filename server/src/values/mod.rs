@@ -1,0 +1,14 @@
+//! Validated values. Deserialization is the only way to build one from a request, so a handler
+//! never receives an invalid value.
+
+mod credentials;
+mod datetime;
+mod geography;
+mod money;
+mod text;
+
+pub use credentials::{Email, NewPassword, Secret};
+pub use datetime::{CalendarDate, LocalTime, Timestamp};
+pub use geography::{CountryCode, Latitude, Longitude};
+pub use money::{Amount, CurrencyCode};
+pub use text::{OptionalText, Text};

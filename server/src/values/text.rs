@@ -1,0 +1,45 @@
+use serde::Deserialize;
+
+/// Trimmed text of `MIN` to `MAX` code points.
+#[derive(Debug, Deserialize)]
+#[serde(try_from = "String")]
+pub struct Text<const MIN: usize, const MAX: usize>(String);
+
+impl<const MIN: usize, const MAX: usize> Text<MIN, MAX> {
+    pub fn as_str(&self) -> &str {
+        &self.0
+    }
+}
+
+impl<const MIN: usize, const MAX: usize> TryFrom<String> for Text<MIN, MAX> {
+    type Error = String;
+
+    fn try_from(input: String) -> Result<Self, String> {
+        let text = input.trim();
+        // PostgreSQL cannot store U+0000.
+        if text.contains('\0') {
+            return Err("text must not contain U+0000".to_owned());
+        }
+        let length = text.chars().count();
+        if !(MIN..=MAX).contains(&length) {
+            return Err(format!(
+                "length ({length}) must be from {MIN} to {MAX} code points"
+            ));
+        }
+        Ok(Self(text.to_owned()))
+    }
+}
+
+/// Trimmed text of at most `MAX` code points. Absent, null and blank all mean no value.
+#[derive(Debug, Deserialize)]
+#[serde(transparent)]
+pub struct OptionalText<const MAX: usize>(Option<Text<0, MAX>>);
+
+impl<const MAX: usize> OptionalText<MAX> {
+    pub fn as_deref(&self) -> Option<&str> {
+        self.0
+            .as_ref()
+            .map(Text::as_str)
+            .filter(|text| !text.is_empty())
+    }
+}

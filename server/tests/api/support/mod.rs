@@ -1,0 +1,65 @@
+mod app;
+mod bodies;
+mod server_process;
+
+pub use app::*;
+pub use bodies::*;
+pub use server_process::*;
+
+use axum_test::TestResponse;
+use serde_json::Value;
+use sqlx::{AssertSqlSafe, PgPool};
+use uuid::Uuid;
+
+#[track_caller]
+pub fn assert_error(response: &TestResponse, expected_status: u16, expected_code: &str) {
+    assert_eq!(
+        response.status_code(),
+        expected_status,
+        "body: {}",
+        response.text()
+    );
+    assert_eq!(response.json::<Value>()["code"], expected_code);
+}
+
+#[track_caller]
+pub fn assert_invalid_field(response: &TestResponse, expected_field: &str) {
+    assert_error(response, 422, "invalid_value");
+    let body = response.json::<Value>();
+    assert!(
+        body["fields"][expected_field].is_string(),
+        "fields does not name {expected_field}: {body}"
+    );
+}
+
+/// Returns `field` of each object in the JSON array `records`.
+pub fn get_field_values(records: &Value, field: &str) -> Vec<Value> {
+    records
+        .as_array()
+        .unwrap()
+        .iter()
+        .map(|record| record[field].clone())
+        .collect()
+}
+
+/// Inserts `copy_count` copies of a synced row, each with a new id and version.
+pub async fn duplicate_row(pool: &PgPool, table_name: &'static str, id: Uuid, copy_count: i64) {
+    let statement = format!(
+        "WITH owner AS (
+             UPDATE users SET sync_version = sync_version + $2
+             WHERE id = (SELECT owner_id FROM {table_name} WHERE id = $1) RETURNING sync_version
+         )
+         INSERT INTO {table_name}
+         SELECT copy.*
+         FROM {table_name} AS source, owner, generate_series(0, $2 - 1) AS index,
+              jsonb_populate_record(source, jsonb_build_object(
+                  'id', gen_random_uuid(), 'version', sync_version - index)) AS copy
+         WHERE source.id = $1"
+    );
+    sqlx::query(AssertSqlSafe(statement))
+        .bind(id)
+        .bind(copy_count)
+        .execute(pool)
+        .await
+        .unwrap();
+}
