@@ -1,0 +1,24 @@
+import { formatCount } from "@/shared/utils/text";
+
+import type { RecordTypes } from "./entities";
+import type { RejectedChange } from "./pullChanges";
+
+const MAX_NAMED_RECORD_COUNT = 3;
+
+function getRecordName({ entity, payload }: RejectedChange): string {
+  const record: unknown = payload;
+  switch (entity) {
+    case "trip":
+      return `the trip “${(record as RecordTypes[typeof entity]).name}”`;
+    case "itineraryItem":
+      return `“${(record as RecordTypes[typeof entity]).title}”`;
+  }
+}
+
+/** Returns one message that names what the server did not save. */
+export function describeRejections(rejections: readonly RejectedChange[]): string {
+  const names = rejections.slice(0, MAX_NAMED_RECORD_COUNT).map(getRecordName).join(", ");
+  const otherCount = rejections.length - MAX_NAMED_RECORD_COUNT;
+  const others = otherCount > 0 ? ` and ${formatCount(otherCount, "other")}` : "";
+  return `Your changes to ${names}${others} weren't saved. The trip may have been deleted on another device.`;
+}

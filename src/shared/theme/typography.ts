@@ -1,0 +1,51 @@
+import { CormorantGaramond_500Medium_Italic } from "@expo-google-fonts/cormorant-garamond/500Medium_Italic";
+import { CormorantGaramond_600SemiBold } from "@expo-google-fonts/cormorant-garamond/600SemiBold";
+import { JetBrainsMono_500Medium } from "@expo-google-fonts/jetbrains-mono/500Medium";
+import { Manrope_500Medium } from "@expo-google-fonts/manrope/500Medium";
+import { Manrope_700Bold } from "@expo-google-fonts/manrope/700Bold";
+import { type TextStyle, useWindowDimensions } from "react-native";
+
+export const FONT_FILES = {
+  CormorantGaramond_500Medium_Italic,
+  CormorantGaramond_600SemiBold,
+  JetBrainsMono_500Medium,
+  Manrope_500Medium,
+  Manrope_700Bold,
+};
+
+/** The largest factor by which the system's text size setting enlarges text. */
+export const MAX_FONT_SCALE = 2;
+
+// Without lining numerals, Cormorant draws "Day 1" as "Day I".
+const SERIF: TextStyle = {
+  fontFamily: "CormorantGaramond_600SemiBold",
+  fontVariant: ["lining-nums"],
+};
+const SERIF_ITALIC: TextStyle = { fontFamily: "CormorantGaramond_500Medium_Italic" };
+const SANS: TextStyle = { fontFamily: "Manrope_500Medium" };
+const SANS_BOLD: TextStyle = { fontFamily: "Manrope_700Bold" };
+const MONO: TextStyle = { fontFamily: "JetBrainsMono_500Medium" };
+
+export const TEXT_STYLES = {
+  display: { ...SERIF, fontSize: 52, lineHeight: 58 },
+  screenTitle: { ...SERIF, fontSize: 38, lineHeight: 44 },
+  sheetTitle: { ...SERIF, fontSize: 29, lineHeight: 34 },
+  sectionTitle: { ...SERIF, fontSize: 24, lineHeight: 28 },
+  tagline: { ...SERIF_ITALIC, fontSize: 24, lineHeight: 28 },
+  body: { ...SANS, fontSize: 15, lineHeight: 21 },
+  bodyStrong: { ...SANS_BOLD, fontSize: 15, lineHeight: 21 },
+  input: { ...SANS, fontSize: 16 },
+  secondary: { ...SANS, fontSize: 13, lineHeight: 18 },
+  secondaryStrong: { ...SANS_BOLD, fontSize: 13, lineHeight: 18 },
+  caption: { ...SANS, fontSize: 12, lineHeight: 16 },
+  captionStrong: { ...SANS_BOLD, fontSize: 12, lineHeight: 16 },
+  label: { ...MONO, fontSize: 12, lineHeight: 16, letterSpacing: 1.2, textTransform: "uppercase" },
+  mono: { ...MONO, fontSize: 13, lineHeight: 21 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** The factor to apply to a fixed size that must contain text. */
+export function useFontScale(): number {
+  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+}

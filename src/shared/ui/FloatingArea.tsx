@@ -1,0 +1,29 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useContext } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Toast } from "./Toast";
+
+/** Bottom padding that lets a list's last row scroll clear of a floating button. */
+export const FLOATING_AREA_CLEARANCE = 128;
+
+type Props = { children?: ReactNode };
+
+/** Stacks a screen's floating buttons above the current toast. Every screen with toasts has one. */
+export function FloatingArea({ children }: Props): ReactElement {
+  const isFocused = useIsFocused();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.area, { bottom: 16 + (hasTabBar ? 0 : insets.bottom) }]}>
+      {children}
+      {isFocused && <Toast />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { position: "absolute", left: 20, right: 20, gap: 12, pointerEvents: "box-none" },
+});

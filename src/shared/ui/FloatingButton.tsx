@@ -1,0 +1,32 @@
+import { clsx } from "clsx";
+import type { ReactElement } from "react";
+import { Pressable } from "react-native";
+
+import { useShadowStyle } from "@/shared/theme/colors";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+type Props = { label: string; onPress: () => void; isLabelVisible?: boolean };
+
+export function FloatingButton({ label, onPress, isLabelVisible = false }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={useShadowStyle()}
+      className={clsx(
+        "min-h-14 min-w-14 flex-row items-center justify-center gap-2 self-end rounded-full bg-primary active:opacity-80",
+        isLabelVisible && "px-5",
+      )}
+    >
+      <Icon name="add" size={26} color="onPrimary" />
+      {isLabelVisible && (
+        <Text variant="bodyStrong" color="onPrimary">
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,43 @@
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, Pressable, View } from "react-native";
+import { useStore } from "zustand";
+
+import { useRuntime } from "@/shared/RuntimeContext";
+
+import type { ToastContent } from "./createToastStore";
+import { Text } from "./Text";
+
+export function useShowToast(): (toast: ToastContent) => void {
+  return useRuntime().toastStore.getState().showToast;
+}
+
+export function Toast(): ReactElement | null {
+  const { toast, hideToast } = useStore(useRuntime().toastStore);
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+  if (toast === null) return null;
+
+  const { message, onUndo } = toast;
+  return (
+    <View role="status" className="min-h-control flex-row items-center rounded-input bg-primary">
+      <Text color="onPrimary" className="flex-1 px-4 py-3">
+        {message}
+      </Text>
+      {onUndo && (
+        <Pressable
+          role="button"
+          className="justify-center self-stretch px-4 active:opacity-60"
+          onPress={() => {
+            hideToast();
+            onUndo();
+          }}
+        >
+          <Text variant="bodyStrong" color="onPrimary" className="underline">
+            Undo
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

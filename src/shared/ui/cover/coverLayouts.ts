@@ -1,0 +1,57 @@
+export type CoverLayout = {
+  /** The drawing's nominal size. It is scaled and cropped to fill its container. */
+  width: number;
+  height: number;
+  /** The rectangle that the route is fitted into, clear of the text and buttons on the cover. */
+  routeBox: { left: number; top: number; right: number; bottom: number };
+  markerRadius: number;
+  /** Whether text is drawn over the lower part of the cover. */
+  hasTitleGradient: boolean;
+};
+
+export const COVER_LAYOUTS = {
+  thumbnail: {
+    width: 76,
+    height: 76,
+    routeBox: { left: 15, top: 15, right: 61, bottom: 61 },
+    markerRadius: 2.5,
+    hasTitleGradient: false,
+  },
+  postcard: {
+    width: 124,
+    height: 164,
+    routeBox: { left: 26, top: 36, right: 98, bottom: 128 },
+    markerRadius: 3.5,
+    hasTitleGradient: false,
+  },
+  editor: {
+    width: 350,
+    height: 124,
+    routeBox: { left: 60, top: 22, right: 290, bottom: 102 },
+    markerRadius: 4,
+    hasTitleGradient: false,
+  },
+  card: {
+    width: 350,
+    height: 160,
+    routeBox: { left: 160, top: 22, right: 305, bottom: 100 },
+    markerRadius: 4,
+    hasTitleGradient: true,
+  },
+  header: {
+    width: 390,
+    height: 220,
+    routeBox: { left: 180, top: 44, right: 305, bottom: 102 },
+    markerRadius: 4,
+    hasTitleGradient: true,
+  },
+  signIn: {
+    width: 390,
+    height: 330,
+    routeBox: { left: 45, top: 90, right: 345, bottom: 190 },
+    markerRadius: 4,
+    hasTitleGradient: true,
+  },
+} satisfies Record<string, CoverLayout>;
+
+export type CoverLayoutName = keyof typeof COVER_LAYOUTS;

@@ -1,0 +1,67 @@
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
+import { useStore } from "zustand";
+
+import { useRuntime } from "@/shared/RuntimeContext";
+
+import type { OverlayEntry } from "./createOverlayStore";
+import { OverlayContext } from "./OverlayContext";
+
+const TRANSITION = { duration: 200, easing: Easing.out(Easing.cubic) };
+
+/**
+ * Renders open sheets and dialogs above `children`. They are plain views rather than native
+ * modals, because iOS cannot present one modal while it dismisses another.
+ */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const entries = useStore(useRuntime().overlayStore, (state) => state.entries);
+  const activeEntry = entries.findLast((entry) => !entry.isClosing);
+  return (
+    <View className="flex-1 overflow-hidden bg-background">
+      <View className="flex-1" collapsable={false} aria-hidden={activeEntry !== undefined}>
+        {children}
+      </View>
+      {entries.map((entry) => (
+        <OverlayLayer key={entry.id} entry={entry} isActive={entry === activeEntry} />
+      ))}
+    </View>
+  );
+}
+
+function OverlayLayer({
+  entry,
+  isActive,
+}: {
+  entry: OverlayEntry;
+  isActive: boolean;
+}): ReactElement {
+  const { closeOverlays, removeOverlay } = useRuntime().overlayStore.getState();
+  const { id, isClosing } = entry;
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    progress.set(withTiming(isClosing ? 0 : 1, TRANSITION));
+    if (!isClosing) return;
+    const timeout = setTimeout(() => removeOverlay(id), TRANSITION.duration);
+    return () => clearTimeout(timeout);
+  }, [id, isClosing, progress, removeOverlay]);
+
+  const close = useCallback(() => {
+    Keyboard.dismiss();
+    closeOverlays((candidate) => candidate.id === id);
+  }, [closeOverlays, id]);
+  const overlay = useMemo(() => ({ close, isActive, progress }), [close, isActive, progress]);
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
+      collapsable={false}
+      aria-hidden={!isActive}
+    >
+      <OverlayContext value={overlay}>{entry.element}</OverlayContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ closing: { pointerEvents: "none" } });
