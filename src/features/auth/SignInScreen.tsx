@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useCurrentUser } from "@/shared/session/hooks";
+import { getCoverPalette } from "@/shared/theme/colors";
+import { RouteCover } from "@/shared/ui/cover/RouteCover";
+import { IconButton } from "@/shared/ui/IconButton";
+import { LightStatusBar } from "@/shared/ui/LightStatusBar";
+import { Text } from "@/shared/ui/Text";
+
+import { CredentialsForm } from "./CredentialsForm";
+
+/** Istanbul to Kathmandu. */
+const COVER_ROUTE = [
+  { lat: 41.0, lon: 29.0 },
+  { lat: 41.7, lon: 44.8 },
+  { lat: 32.7, lon: 51.7 },
+  { lat: 39.7, lon: 67.0 },
+  { lat: 28.6, lon: 77.2 },
+  { lat: 27.7, lon: 85.3 },
+];
+const COVER_HEIGHT_RATIO = 0.38;
+/** Keeps the submit button above the keyboard while the password field has focus. */
+const KEYBOARD_OFFSET = 140;
+
+export function SignInScreen(): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const hasExpiredSession = useCurrentUser() !== null;
+  return (
+    <View className="flex-1 bg-background">
+      <LightStatusBar />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + 16 }}
+      >
+        <View
+          className="justify-end px-gutter pb-5"
+          style={{ height: height * COVER_HEIGHT_RATIO }}
+        >
+          <RouteCover route={COVER_ROUTE} palette={getCoverPalette(0)} layoutName="signIn" />
+          {hasExpiredSession && (
+            <View className="absolute right-4" style={{ top: insets.top + 8 }}>
+              <IconButton
+                label="Close"
+                icon="close"
+                color="coverText"
+                onPress={navigation.goBack}
+                className="bg-scrim"
+              />
+            </View>
+          )}
+          <Text role="heading" variant="display" color="coverText" maxFontSizeMultiplier={1.2}>
+            Daypack
+          </Text>
+          <Text variant="tagline" color="coverText" maxFontSizeMultiplier={1.2}>
+            Your whole trip, signal or not.
+          </Text>
+        </View>
+        <CredentialsForm />
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}

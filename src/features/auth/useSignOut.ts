@@ -1,0 +1,37 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useRuntime } from "@/shared/RuntimeContext";
+import { countPendingChanges } from "@/shared/sync/pendingChangeQueue";
+
+import { requestLogout } from "./api";
+import { useConfirmUnsentChanges } from "./useConfirmUnsentChanges";
+
+export function useSignOut(): { signOut: () => void; isSigningOut: boolean } {
+  const { api, database, session, syncEngine } = useRuntime();
+  const confirmUnsentChanges = useConfirmUnsentChanges();
+
+  const endSession = useMutation({
+    async mutationFn() {
+      // Signing out must work offline. A session that was not revoked expires on the server.
+      await Promise.allSettled([requestLogout(api)]);
+      await session.clear();
+    },
+    throwOnError: true,
+  });
+  const sendPendingChanges = useMutation({
+    async mutationFn() {
+      if ((await database.runQuery(countPendingChanges)) > 0) await syncEngine.requestSync();
+      await confirmUnsentChanges({
+        title: "Sign out?",
+        confirmLabel: "Sign out anyway",
+        onConfirm: endSession.mutate,
+      });
+    },
+    throwOnError: true,
+  });
+
+  return {
+    signOut: sendPendingChanges.mutate,
+    isSigningOut: sendPendingChanges.isPending || endSession.isPending,
+  };
+}

@@ -1,0 +1,128 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
+import { type ReactElement, useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
+import { View } from "react-native";
+
+import type { ItineraryItem, Trip } from "@/shared/sync/entities";
+import { useTripRecords } from "@/shared/sync/hooks";
+import { pickChangedFields } from "@/shared/sync/recordChanges";
+import { useCommitChanges } from "@/shared/sync/useCommitChanges";
+import { Banner } from "@/shared/ui/Banner";
+import { Button } from "@/shared/ui/Button";
+import { TextField } from "@/shared/ui/form/TextField";
+import { FormSheet } from "@/shared/ui/overlay/FormSheet";
+import { useCurrentOverlay } from "@/shared/ui/overlay/OverlayContext";
+
+import { formatSectionName } from "./formatSectionName";
+import { addItem, deleteItem, updateItem } from "./itemChanges";
+import {
+  createEmptyFormValues,
+  type ItemFormOutput,
+  itemFormSchema,
+  toFormValues,
+} from "./itemFormSchema";
+import { DayField, PlaceField, TimeField } from "./ItemPickerFields";
+
+type Props = {
+  trip: Trip;
+  /** The item to edit. Without one, the sheet adds an item to `initialDate`. */
+  item?: ItineraryItem;
+  initialDate?: string | null;
+};
+
+export function ItemEditorSheet({ trip, item, initialDate = null }: Props): ReactElement {
+  const { close } = useCurrentOverlay();
+  const commitChanges = useCommitChanges();
+  const items = useTripRecords("itineraryItem", trip.id) ?? [];
+  const [lastAdded, setLastAdded] = useState<ItemFormOutput | null>(null);
+  const {
+    control,
+    handleSubmit,
+    reset,
+    setFocus,
+    formState: { isDirty, isSubmitting },
+  } = useForm({
+    resolver: zodResolver(itemFormSchema),
+    defaultValues: item ? toFormValues(item) : createEmptyFormValues(initialDate),
+  });
+
+  useEffect(() => {
+    if (lastAdded) setFocus("title");
+  }, [lastAdded, setFocus]);
+
+  function storeItem(fields: ItemFormOutput): Promise<boolean> {
+    const sectionName = formatSectionName(trip, fields.date);
+    if (!item) {
+      const changes = addItem(items, { ...fields, id: randomUUID(), tripId: trip.id });
+      // An item added to another day may be off screen.
+      return commitChanges(
+        changes,
+        fields.date === initialDate ? undefined : `Added to ${sectionName}`,
+      );
+    }
+    const changes = updateItem(items, item, pickChangedFields(item, fields));
+    return commitChanges(
+      changes,
+      fields.date === item.date ? undefined : `Moved to ${sectionName}`,
+    );
+  }
+
+  const saveAndClose = handleSubmit(async (fields) => {
+    if (!isDirty || (await storeItem(fields))) close();
+  });
+
+  const saveAndAddAnother = handleSubmit(async (fields) => {
+    if (!(await storeItem(fields))) return;
+    reset(createEmptyFormValues(fields.date));
+    setLastAdded(fields);
+  });
+
+  async function deleteAndClose(itemToDelete: ItineraryItem): Promise<void> {
+    if (await commitChanges(deleteItem(itemToDelete), `Deleted “${itemToDelete.title}”`)) close();
+  }
+
+  const footer = (
+    <View className="flex-row gap-3">
+      {item ? (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label="Delete"
+          onPress={() => deleteAndClose(item)}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          label="Save and add another"
+          onPress={saveAndAddAnother}
+          isDisabled={isSubmitting}
+          className="shrink"
+        />
+      )}
+      <Button label="Save" onPress={saveAndClose} isDisabled={isSubmitting} className="grow" />
+    </View>
+  );
+
+  return (
+    <FormSheet title={item ? "Edit plan" : "Add plan"} isDirty={isDirty} footer={footer}>
+      {lastAdded && (
+        <Banner tone="success" icon="checkmark-circle" message={`Added “${lastAdded.title}”`} />
+      )}
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What's the plan?"
+        autoFocus={!item}
+        returnKeyType="done"
+      />
+      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+        <DayField control={control} trip={trip} />
+        <TimeField control={control} />
+      </View>
+      <PlaceField control={control} />
+      <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
+    </FormSheet>
+  );
+}

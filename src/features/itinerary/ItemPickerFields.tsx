@@ -1,0 +1,104 @@
+import type { ReactElement } from "react";
+import { type Control, useController } from "react-hook-form";
+
+import { PlaceSearchSheet } from "@/features/places/PlaceSearchSheet";
+import { useOpenDirections } from "@/features/places/useOpenDirections";
+import { useRuntime } from "@/shared/RuntimeContext";
+import type { Trip } from "@/shared/sync/entities";
+import { Button } from "@/shared/ui/Button";
+import { PickerField } from "@/shared/ui/form/PickerField";
+import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
+import { isDateInRange } from "@/shared/utils/dates";
+import { formatDateWithWeekday, formatShortDate, formatTime } from "@/shared/utils/formatDates";
+
+import { DayPickerSheet } from "./DayPickerSheet";
+import { EMPTY_PLACE, type ItemFormOutput, type ItemFormValues } from "./itemFormSchema";
+
+const DEFAULT_TIME = "09:00";
+
+type Props = { control: Control<ItemFormValues, unknown, ItemFormOutput> };
+
+function formatDayValue(trip: Trip, date: string | null): string {
+  if (date === null) return "Unscheduled";
+  return isDateInRange(date, trip) ? formatDateWithWeekday(date) : `Was ${formatShortDate(date)}`;
+}
+
+export function DayField({ control, trip }: Props & { trip: Trip }): ReactElement {
+  const { value, onChange } = useController({ control, name: "date" }).field;
+  const openOverlay = useOpenOverlay();
+  return (
+    <PickerField
+      label="Day"
+      icon="calendar-outline"
+      value={formatDayValue(trip, value)}
+      onPress={() =>
+        openOverlay(
+          <DayPickerSheet title="Day" trip={trip} selectedDate={value} onSelect={onChange} />,
+        )
+      }
+      className="min-w-[152px] flex-1"
+    />
+  );
+}
+
+export function TimeField({ control }: Props): ReactElement {
+  const { value, onChange } = useController({ control, name: "time" }).field;
+  const { TimePicker } = useRuntime().services;
+  const openOverlay = useOpenOverlay();
+  return (
+    <PickerField
+      label="Time"
+      icon="time-outline"
+      placeholder="Any time"
+      value={value === null ? null : formatTime(value)}
+      onPress={() =>
+        openOverlay(<TimePicker initialTime={value ?? DEFAULT_TIME} onConfirm={onChange} />)
+      }
+      onClear={() => onChange(null)}
+      className="min-w-[152px] flex-1"
+    />
+  );
+}
+
+export function PlaceField({ control }: Props): ReactElement {
+  const { value, onChange } = useController({ control, name: "place" }).field;
+  const openOverlay = useOpenOverlay();
+  const openDirections = useOpenDirections();
+  const { placeName } = value;
+
+  function openPlaceSearch(): void {
+    openOverlay(
+      <PlaceSearchSheet
+        title="Place"
+        initialQuery={placeName ?? ""}
+        onSelectPlace={({ name, lat, lon }) =>
+          onChange({ ...EMPTY_PLACE, placeName: name, lat, lon })
+        }
+        onSelectName={(name) =>
+          onChange(name === placeName ? value : { ...EMPTY_PLACE, placeName: name })
+        }
+      />,
+    );
+  }
+
+  return (
+    <PickerField
+      label="Place"
+      icon="location-outline"
+      placeholder="Optional"
+      value={placeName}
+      onPress={openPlaceSearch}
+      onClear={() => onChange(EMPTY_PLACE)}
+      accessory={
+        placeName !== null && (
+          <Button
+            variant="link"
+            label="Directions"
+            onPress={() => openDirections({ ...value, name: placeName })}
+            className="-mr-2"
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { clsx } from "clsx";
+import { memo, type ReactElement } from "react";
+import { type AccessibilityActionEvent, Pressable, View } from "react-native";
+
+import { useShadowStyle } from "@/shared/theme/colors";
+import { Badge } from "@/shared/ui/Badge";
+import { getCardRowClassName } from "@/shared/ui/Card";
+import { DragHandle, type RowDragState } from "@/shared/ui/ReorderableList";
+import { Text } from "@/shared/ui/Text";
+import { formatShortDate, formatTime } from "@/shared/utils/formatDates";
+
+import type { ItemRow } from "./buildItineraryLayout";
+import { ItemTime } from "./ItemTime";
+import { hasTimeColumn } from "./rowMetrics";
+import type { ItemAction, RunItemAction } from "./useItemActions";
+
+const ROW_LONG_PRESS_MS = 350;
+
+const ACCESSIBILITY_ACTIONS: { name: ItemAction; label: string }[] = [
+  { name: "moveUp", label: "Move up" },
+  { name: "moveDown", label: "Move down" },
+  { name: "moveToDay", label: "Move to day" },
+];
+
+type Props = Omit<ItemRow, "key" | "offset" | "type"> &
+  RowDragState & { isNext: boolean; onAction: RunItemAction };
+
+export const ItineraryItemRow = memo(function ItineraryItemRow({
+  item,
+  sectionDate,
+  height,
+  titleLineCount,
+  isFirst,
+  isLast,
+  isNext,
+  isLifted,
+  startDrag,
+  onAction,
+}: Props): ReactElement {
+  const shadowStyle = useShadowStyle();
+  const isUnscheduled = sectionDate === null;
+  const subtitle = [item.placeName, item.note?.replace(/\s+/g, " ")].filter(Boolean).join(" · ");
+  const formerDateLabel =
+    isUnscheduled && item.date !== null ? `Was ${formatShortDate(item.date)}` : null;
+  const labelParts = [
+    item.title,
+    item.time && formatTime(item.time),
+    subtitle,
+    formerDateLabel,
+    isNext && "Next",
+  ];
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    onAction(nativeEvent.actionName as ItemAction, item);
+  }
+
+  return (
+    <View
+      testID="itinerary-item"
+      style={[{ height }, isLifted && shadowStyle, isLifted && { transform: [{ scale: 1.03 }] }]}
+      className={clsx(
+        "mx-gutter flex-row",
+        isLifted
+          ? "rounded-card border border-accent bg-surface"
+          : getCardRowClassName({ isFirst, isLast }),
+      )}
+    >
+      <Pressable
+        role="button"
+        aria-label={labelParts.filter(Boolean).join(", ")}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={() => onAction("edit", item)}
+        onLongPress={startDrag}
+        delayLongPress={ROW_LONG_PRESS_MS}
+        className="flex-1 flex-row items-center gap-1.5 pl-4 active:opacity-80"
+      >
+        <View className="flex-1 flex-row">
+          {hasTimeColumn(item, isUnscheduled) && <ItemTime time={item.time} />}
+          <View className="flex-1">
+            <Text variant="bodyStrong" numberOfLines={titleLineCount}>
+              {item.title}
+            </Text>
+            {subtitle !== "" && (
+              <Text variant="secondary" color="textMuted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+        </View>
+        {isNext && <Badge label="Next" />}
+        {formerDateLabel !== null && <Badge tone="warning" label={formerDateLabel} />}
+      </Pressable>
+      <DragHandle onLongPress={startDrag} />
+    </View>
+  );
+});

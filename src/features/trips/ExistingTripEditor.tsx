@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from "react";
+
+import { shiftItemDates } from "@/features/itinerary/itemChanges";
+import type { ItineraryItem, Trip } from "@/shared/sync/entities";
+import type { RecordChange } from "@/shared/sync/recordChanges";
+import { useCommitChanges } from "@/shared/sync/useCommitChanges";
+import { Dialog } from "@/shared/ui/overlay/Dialog";
+import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
+import { formatCount } from "@/shared/utils/text";
+
+import { countNewlyUnscheduledItems, getCommonDayOffset, pickEditedFields } from "./tripChanges";
+import { TripForm } from "./TripForm";
+import { toFormValues, type TripFields } from "./tripFormSchema";
+
+type Props = { trip: Trip; items: ItineraryItem[] };
+
+export function ExistingTripEditor({ trip, items }: Props): ReactElement {
+  const commitChanges = useCommitChanges();
+  const openOverlay = useOpenOverlay();
+  // `trip` follows changes from other devices, while the form keeps the values it opened with.
+  const [original] = useState(trip);
+  const [isSaved, setIsSaved] = useState(false);
+
+  async function saveTrip(edited: TripFields): Promise<void> {
+    const fields = pickEditedFields(original, edited);
+    const updated = { ...trip, ...fields };
+    const tripChange: RecordChange = { entity: "trip", op: "update", record: trip, fields };
+
+    async function saveWithoutShift(): Promise<void> {
+      const itemCount = countNewlyUnscheduledItems(items, trip, updated);
+      const message =
+        itemCount > 0 ? `${formatCount(itemCount, "plan")} moved to Unscheduled` : "Dates changed";
+      setIsSaved(await commitChanges([tripChange], "startDate" in fields ? message : undefined));
+    }
+
+    const dayOffset = getCommonDayOffset(trip, updated);
+    if (dayOffset === 0 || items.every((item) => item.date === null)) return saveWithoutShift();
+
+    const shiftText = `${formatCount(Math.abs(dayOffset), "day")} ${dayOffset > 0 ? "later" : "earlier"}`;
+    async function saveWithShift(): Promise<void> {
+      setIsSaved(
+        await commitChanges(
+          [tripChange, ...shiftItemDates(items, dayOffset)],
+          `Trip and plans moved ${shiftText}`,
+        ),
+      );
+    }
+    openOverlay(
+      <Dialog
+        title="Move your plans too?"
+        message={`The trip now starts ${shiftText}.`}
+        actions={[
+          { label: "Move plans too", onPress: saveWithShift },
+          { label: "Keep their dates", variant: "secondary", onPress: saveWithoutShift },
+        ]}
+      />,
+    );
+  }
+
+  function confirmDeletion(): void {
+    openOverlay(
+      <Dialog
+        title="Delete this trip?"
+        message={`“${trip.name}” and everything in it will be deleted from all your devices. You can't undo this.`}
+        actions={[
+          {
+            label: "Delete trip",
+            variant: "danger",
+            onPress: () => commitChanges([{ entity: "trip", op: "delete", record: trip }]),
+          },
+        ]}
+      />,
+    );
+  }
+
+  return (
+    <TripForm
+      title="Edit trip"
+      tripId={trip.id}
+      defaultValues={toFormValues(original)}
+      isSaved={isSaved}
+      onSubmit={saveTrip}
+      onDelete={confirmDeletion}
+    />
+  );
+}

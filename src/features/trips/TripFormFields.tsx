@@ -1,0 +1,155 @@
+import type { ReactElement } from "react";
+import { type UseFormReturn, useFormState, useWatch } from "react-hook-form";
+
+import type { Destination } from "@/shared/api/types";
+import { getTripPalette } from "@/shared/theme/colors";
+import { Banner } from "@/shared/ui/Banner";
+import { DateSheet } from "@/shared/ui/calendar/DateSheet";
+import { CurrencySheet } from "@/shared/ui/form/CurrencySheet";
+import { FieldRow } from "@/shared/ui/form/Field";
+import { PickerField } from "@/shared/ui/form/PickerField";
+import { TextField } from "@/shared/ui/form/TextField";
+import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
+import { listCountryCurrencies } from "@/shared/utils/currencies";
+import { formatDate } from "@/shared/utils/formatDates";
+import { useToday } from "@/shared/utils/useClock";
+
+import { suggestTripName } from "./destinationNames";
+import { DestinationsField } from "./DestinationsField";
+import { getDateRangeError, type TripFields, type TripFormValues } from "./tripFormSchema";
+
+type Props = { form: UseFormReturn<TripFormValues, unknown, TripFields> };
+
+export function RouteFields({ form, tripId }: Props & { tripId: string }): ReactElement {
+  const { control, getValues, setValue } = form;
+  const destinations = useWatch({ control, name: "destinations" });
+
+  function changeDestinations(next: Destination[]): void {
+    const name = getValues("name").trim();
+    if (name === "" || name === suggestTripName(destinations)) {
+      setValue("name", suggestTripName(next), {
+        shouldDirty: true,
+        shouldValidate: next.length > 0,
+      });
+    }
+    setValue("destinations", next, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <DestinationsField
+        destinations={destinations}
+        palette={getTripPalette(tripId)}
+        onChange={changeDestinations}
+      />
+      <TextField
+        control={control}
+        name="name"
+        label="Trip name"
+        placeholder="Name it, or add a destination"
+        returnKeyType="done"
+      />
+    </>
+  );
+}
+
+export function DateFields({ form }: Props): ReactElement {
+  const { control, setValue } = form;
+  const { errors } = useFormState({ control });
+  const [startDate, endDate] = useWatch({ control, name: ["startDate", "endDate"] });
+  const openOverlay = useOpenOverlay();
+  const today = useToday();
+  const range = { startDate, endDate };
+  // A range error is shown as soon as it exists, and a missing date only after Save.
+  const messages = {
+    startDate: errors.startDate?.message,
+    endDate: endDate === "" ? errors.endDate?.message : getDateRangeError(startDate, endDate),
+  };
+
+  function renderField(name: "startDate" | "endDate", label: string): ReactElement {
+    const calendar = (
+      <DateSheet
+        title={label}
+        selectedDate={range[name] || null}
+        referenceDate={startDate || endDate || null}
+        highlightedRange={{ startDate: startDate || endDate, endDate: endDate || startDate }}
+        onSelect={(date) => setValue(name, date, { shouldDirty: true, shouldValidate: true })}
+      />
+    );
+    return (
+      <PickerField
+        label={label}
+        icon="calendar-outline"
+        value={range[name] ? formatDate(range[name], today) : null}
+        isInvalid={messages[name] !== undefined}
+        onPress={() => openOverlay(calendar)}
+        className="flex-1"
+      />
+    );
+  }
+
+  return (
+    <FieldRow error={messages.startDate ?? messages.endDate}>
+      {renderField("startDate", "Start date")}
+      {renderField("endDate", "End date")}
+    </FieldRow>
+  );
+}
+
+export function MoneyFields({ form }: Props): ReactElement {
+  const { control, getValues, setValue } = form;
+  const { errors, defaultValues: saved } = useFormState({ control });
+  const [currency, budget] = useWatch({ control, name: ["currency", "budget"] });
+  const openOverlay = useOpenOverlay();
+
+  function changeCurrency(code: string): void {
+    setValue("currency", code, { shouldDirty: true });
+    // The saved budget is an amount in the saved currency, and is never relabelled.
+    if (code !== saved?.currency && budget === saved?.budget)
+      setValue("budget", "", { shouldDirty: true });
+    if (code === saved?.currency && budget === "")
+      setValue("budget", saved.budget ?? "", { shouldDirty: true });
+  }
+
+  function openCurrencySheet(): void {
+    const suggestedCodes = getValues("destinations").flatMap(({ countryCode }) =>
+      listCountryCurrencies(countryCode),
+    );
+    openOverlay(
+      <CurrencySheet
+        selectedCode={currency}
+        suggestedCodes={suggestedCodes}
+        onSelect={changeCurrency}
+      />,
+    );
+  }
+
+  const isBudgetCleared = Boolean(saved?.budget) && currency !== saved?.currency && budget === "";
+  return (
+    <>
+      <FieldRow error={errors.budget?.message}>
+        <PickerField
+          label="Currency"
+          value={currency}
+          onPress={openCurrencySheet}
+          className="flex-1"
+        />
+        <TextField
+          control={control}
+          name="budget"
+          label="Budget"
+          placeholder="Optional"
+          inputMode="decimal"
+          isErrorHidden
+          className="flex-1"
+        />
+      </FieldRow>
+      {isBudgetCleared && (
+        <Banner
+          tone="warning"
+          message={`Your budget was ${saved?.budget} ${saved?.currency}. Enter it again in ${currency}.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ItineraryItem, Trip } from "@/shared/sync/entities";
+import { pickChangedFields } from "@/shared/sync/recordChanges";
+import { type DateRange, getDayOffset, isDateInRange } from "@/shared/utils/dates";
+
+type TripFields = Omit<Trip, "id">;
+
+/**
+ * Returns only what was edited since `original`, so that another device's edits to other fields
+ * remain. Fields that are only valid together are returned together.
+ */
+export function pickEditedFields(original: Trip, edited: TripFields): Partial<TripFields> {
+  const fields = pickChangedFields(original, edited);
+  if ("startDate" in fields || "endDate" in fields) {
+    Object.assign(fields, { startDate: edited.startDate, endDate: edited.endDate });
+  }
+  if ("currency" in fields || "budget" in fields) {
+    Object.assign(fields, { currency: edited.currency, budget: edited.budget });
+  }
+  return fields;
+}
+
+/** Returns the number of days by which both dates moved, or 0 if they did not move equally. */
+export function getCommonDayOffset(before: DateRange, after: DateRange): number {
+  const startOffset = getDayOffset(before.startDate, after.startDate);
+  return startOffset === getDayOffset(before.endDate, after.endDate) ? startOffset : 0;
+}
+
+export function countNewlyUnscheduledItems(
+  items: readonly ItineraryItem[],
+  before: DateRange,
+  after: DateRange,
+): number {
+  return items.filter(({ date }) => isDateInRange(date, before) && !isDateInRange(date, after))
+    .length;
+}

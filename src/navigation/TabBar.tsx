@@ -1,0 +1,43 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "@/shared/ui/Icon";
+import { Text } from "@/shared/ui/Text";
+
+const TAB_ICONS = { Trips: "trail-sign", Spots: "map", Settings: "settings" } as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const isSelected = index === state.index;
+        const icon = TAB_ICONS[name as keyof typeof TAB_ICONS];
+        const color = isSelected ? "text" : "textMuted";
+        return (
+          <Pressable
+            key={key}
+            role="tab"
+            aria-label={name}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
+          >
+            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+            <Text
+              variant={isSelected ? "captionStrong" : "caption"}
+              color={color}
+              maxFontSizeMultiplier={1.3}
+            >
+              {name}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
