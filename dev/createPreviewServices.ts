@@ -1,0 +1,21 @@
+import { create as createHttpClient } from "axios";
+
+import type { DeviceServices } from "@/shared/device/DeviceServices";
+import { openExpoSqlConnection } from "@/shared/device/openExpoSqlConnection";
+import { systemClock } from "@/shared/device/systemClock";
+
+import { browserConnectivity } from "./fakes/browserConnectivity";
+import { browserTokenStorage } from "./fakes/browserTokenStorage";
+import { FakeTimePicker } from "./fakes/FakeTimePicker";
+
+export function createPreviewServices(): DeviceServices {
+  return {
+    clock: systemClock,
+    connectivity: browserConnectivity,
+    httpClient: createHttpClient({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
+    tokenStorage: browserTokenStorage,
+    openSqlConnection: openExpoSqlConnection,
+    playHapticEffect: () => {},
+    TimePicker: FakeTimePicker,
+  };
+}

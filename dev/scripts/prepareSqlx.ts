@@ -1,0 +1,12 @@
+// `npm run generate:sqlx`: rewrites server/.sqlx. With `--check`, fails if it is stale instead.
+
+import { runCargo, runScript } from "./commands";
+import { ensureDatabase } from "./database";
+
+runScript(async () => {
+  const variables = { DATABASE_URL: await ensureDatabase("_schema") };
+  runCargo(["sqlx", "database", "reset", "-y"], variables);
+  // Builds dependencies offline first, because their own queries do not match this schema.
+  runCargo(["check", "--locked"]);
+  runCargo(["sqlx", "prepare", ...process.argv.slice(2)], variables);
+});
