@@ -1,0 +1,22 @@
+import { blockServer, getButton, pressButton, submitCredentials } from "../support/actions";
+import { captureScreen } from "../support/captureScreen";
+import { expect, test } from "../support/fixtures";
+
+test("sign-in and sign-up", async ({ page }) => {
+  await page.goto("/");
+  await expect(page.getByTestId("route-cover")).toBeAttached();
+  await captureScreen(page, "auth-sign-in");
+
+  await submitCredentials(page, { email: "you@example.com", password: "wrong" });
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "auth-wrong-password");
+
+  await blockServer(page);
+  await pressButton(page, "Sign in");
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "auth-offline");
+
+  await pressButton(page, "Create an account");
+  await pressButton(page, "Create account");
+  await captureScreen(page, "auth-sign-up-errors");
+});

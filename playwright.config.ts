@@ -1,0 +1,57 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./dev/scripts/commands";
+import { TEST_API_URL, TEST_PREVIEW_PORT, TEST_PREVIEW_URL } from "./dev/scripts/testAddresses";
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+
+export default defineConfig({
+  testDir: "e2e",
+  outputDir: "build/test-results",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL: TEST_PREVIEW_URL,
+    viewport: PHONE_VIEWPORT,
+    locale: "en-GB",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: "e2e", testMatch: "*.spec.ts" },
+    {
+      name: "screens-390",
+      testMatch: "*.screens.ts",
+      timeout: 240_000,
+      use: { deviceScaleFactor: 2 },
+    },
+    {
+      name: "screens-320",
+      testMatch: "*.screens.ts",
+      timeout: 240_000,
+      use: { deviceScaleFactor: 2, viewport: SMALL_PHONE_VIEWPORT },
+    },
+    { name: "bench", testMatch: "*.bench.ts", timeout: 900_000 },
+  ],
+  webServer: [
+    {
+      command: "tsx dev/scripts/serveTestApi.ts",
+      url: `${TEST_API_URL}/health`,
+      timeout: 1_200_000,
+      reuseExistingServer: !process.env.CI,
+    },
+    {
+      command: `expo export --output-dir build && sirv build --dev --quiet --host 127.0.0.1 --port ${TEST_PREVIEW_PORT}`,
+      cwd: "dev",
+      env: { EXPO_OFFLINE: "1", EXPO_PUBLIC_API_URL: TEST_API_URL },
+      url: TEST_PREVIEW_URL,
+      timeout: 600_000,
+      reuseExistingServer: !process.env.CI,
+    },
+  ],
+});
