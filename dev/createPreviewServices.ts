@@ -13,6 +13,7 @@ export function createPreviewServices(): DeviceServices {
     clock: systemClock,
     connectivity: browserConnectivity,
     httpClient: createHttpClient({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
+    fetchStream: (url, init) => fetch(url, init),
     tokenStorage: browserTokenStorage,
     openSqlConnection: openExpoSqlConnection,
     playHapticEffect: () => {},

@@ -1,6 +1,6 @@
 import { addDays } from "@/shared/utils/dates";
 
-import { getButton, getTextbox, pressButton, signIn } from "./support/actions";
+import { getTextbox, pressButton, signIn } from "./support/actions";
 import { createMousePointer, dragRowPast } from "./support/drag";
 import { expect, test, TODAY } from "./support/fixtures";
 import {

@@ -1,6 +1,7 @@
 import { createFakeApi } from "../../dev/fakes/createFakeApi";
 import { createFakeClock } from "../../dev/fakes/createFakeClock";
 import { createFakeConnectivity } from "../../dev/fakes/createFakeConnectivity";
+import { createFakeEventStream } from "../../dev/fakes/createFakeEventStream";
 import { createMemoryTokenStorage } from "../../dev/fakes/createMemoryTokenStorage";
 import { openMemorySqlConnection } from "../../dev/fakes/openMemorySqlConnection";
 
@@ -13,6 +14,7 @@ export async function createTestDevice(time = "2027-01-09T09:41") {
     connectivity,
     fakeApi: createFakeApi(clock, connectivity),
     sqlConnection: await openMemorySqlConnection(),
+    eventStream: createFakeEventStream(),
     tokenStorage: createMemoryTokenStorage(),
     playHapticEffect: jest.fn(),
   };

@@ -21,6 +21,7 @@ export async function renderApp(device: TestDevice, overrides: Partial<DeviceSer
   const services: DeviceServices = {
     ...device,
     httpClient: device.fakeApi.httpClient,
+    fetchStream: device.eventStream.fetchStream,
     openSqlConnection: async () => device.sqlConnection,
     TimePicker: FakeTimePicker,
     ...overrides,

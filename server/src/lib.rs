@@ -7,10 +7,13 @@ pub mod state;
 
 mod auth;
 mod error;
+mod events;
+mod expenses;
 mod extract;
 mod health;
 mod itinerary;
 mod openapi;
+mod packing;
 mod sync;
 mod trips;
 mod users;

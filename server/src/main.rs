@@ -7,6 +7,7 @@ use daypack_server::{config::Config, places, router, state::AppState};
 use sqlx::postgres::PgPoolOptions;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
+use tokio_util::sync::CancellationToken;
 use tracing_subscriber::EnvFilter;
 
 /// Shorter than the app's 10 s request timeout, so that the app receives the 503.
@@ -29,8 +30,9 @@ async fn main() -> anyhow::Result<()> {
     sqlx::migrate!().run(&pool).await?;
     places::load_bundled_gazetteer(&pool).await?;
 
-    let app = router::build_router(AppState::new(pool.clone(), &config)?, &config);
-    let shutdown_signal = listen_for_shutdown_signal()?;
+    let state = AppState::new(pool.clone(), &config)?;
+    let shutdown_signal = listen_for_shutdown_signal(state.shutdown_token.clone())?;
+    let app = router::build_router(state, &config);
     let listener = TcpListener::bind(config.bind_address)
         .await
         .with_context(|| format!("failed to bind BIND_ADDRESS ({})", config.bind_address))?;
@@ -42,8 +44,10 @@ async fn main() -> anyhow::Result<()> {
     Ok(())
 }
 
-/// Returns a future that completes on SIGINT or SIGTERM.
-fn listen_for_shutdown_signal() -> std::io::Result<impl Future<Output = ()>> {
+/// Returns a future that cancels `shutdown_token` and completes on SIGINT or SIGTERM.
+fn listen_for_shutdown_signal(
+    shutdown_token: CancellationToken,
+) -> std::io::Result<impl Future<Output = ()>> {
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
     Ok(async move {
@@ -52,5 +56,6 @@ fn listen_for_shutdown_signal() -> std::io::Result<impl Future<Output = ()>> {
             _ = terminate.recv() => {}
         }
         tracing::info!("shutting down after requests in flight complete");
+        shutdown_token.cancel();
     })
 }

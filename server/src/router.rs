@@ -14,7 +14,9 @@ use crate::config::Config;
 use crate::error::ApiError;
 use crate::extract::MAX_BODY_BYTES;
 use crate::state::AppState;
-use crate::{auth, health, itinerary, openapi, places, sync, trips, users};
+use crate::{
+    auth, events, expenses, health, itinerary, openapi, packing, places, sync, trips, users,
+};
 
 /// Set on every response, so that the app can tell it from that of a captive portal or a proxy.
 const API_MARKER_HEADER: HeaderName = HeaderName::from_static("daypack-api");
@@ -23,8 +25,11 @@ const CORS_PREFLIGHT_MAX_AGE: Duration = Duration::from_hours(1);
 fn build_api_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(openapi::build_base_document())
         .merge(auth::build_routes())
+        .merge(events::build_routes())
+        .merge(expenses::build_routes())
         .merge(health::build_routes())
         .merge(itinerary::build_routes())
+        .merge(packing::build_routes())
         .merge(places::build_routes())
         .merge(sync::build_routes())
         .merge(trips::build_routes())

@@ -1,12 +1,12 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useErrorBoundary } from "react-error-boundary";
-import { AppState } from "react-native";
 
 import type { DeviceServices } from "@/shared/device/DeviceServices";
 import { type Runtime, RuntimeContext } from "@/shared/RuntimeContext";
 
 import { createRuntime } from "./createRuntime";
+import { LiveUpdates } from "./LiveUpdates";
 
 type Props = { services: DeviceServices; children: ReactNode };
 
@@ -21,11 +21,7 @@ export function RuntimeProvider({ services, children }: Props): ReactElement | n
 
   useEffect(() => {
     if (runtime === null) return;
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") void runtime.syncEngine.requestSync();
-    });
     return () => {
-      subscription.remove();
       void runtime.syncEngine.stop();
       runtime.queryClient.clear();
     };
@@ -34,6 +30,7 @@ export function RuntimeProvider({ services, children }: Props): ReactElement | n
   if (runtime === null) return null;
   return (
     <RuntimeContext value={runtime}>
+      <LiveUpdates />
       <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>
     </RuntimeContext>
   );

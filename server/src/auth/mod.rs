@@ -93,5 +93,6 @@ async fn log_out(State(state): State<AppState>, session: Session) -> ApiResult<S
     sqlx::query!("DELETE FROM sessions WHERE id = $1", session.id)
         .execute(&state.pool)
         .await?;
+    state.event_hub.notify_user(session.user_id);
     Ok(StatusCode::NO_CONTENT)
 }

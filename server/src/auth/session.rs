@@ -3,6 +3,7 @@ use axum::http::request::Parts;
 use chrono::{TimeDelta, Utc};
 use headers::{Authorization, HeaderMapExt, authorization::Bearer};
 use serde::Serialize;
+use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -51,11 +52,18 @@ impl FromRequestParts<AppState> for Session {
             .typed_get::<Authorization<Bearer>>()
             .and_then(|bearer| state.token_codec.decode_session_id(bearer.token()))
             .ok_or(ApiError::InvalidSession)?;
+        Self::load(&state.pool, id).await
+    }
+}
+
+impl Session {
+    /// Fails when the session is revoked or expired. Counts as a use of the session.
+    pub async fn load(pool: &PgPool, id: Uuid) -> ApiResult<Self> {
         let row = sqlx::query!(
             "SELECT user_id, expires_at FROM sessions WHERE id = $1 AND expires_at > now()",
             id
         )
-        .fetch_optional(&state.pool)
+        .fetch_optional(pool)
         .await?
         .ok_or(ApiError::InvalidSession)?;
 
@@ -66,7 +74,7 @@ impl FromRequestParts<AppState> for Session {
                 id,
                 extended_expiry
             )
-            .execute(&state.pool)
+            .execute(pool)
             .await?;
         }
         Ok(Self {

@@ -10,8 +10,10 @@ use uuid::Uuid;
 use super::record::Entity;
 use crate::auth::Session;
 use crate::error::{ApiError, ApiResult};
+use crate::expenses::{Expense, load_changed_expenses};
 use crate::extract::{Json, Query};
 use crate::itinerary::{ItineraryItem, load_changed_itinerary_items};
+use crate::packing::{PackingItem, load_changed_packing_items};
 use crate::state::AppState;
 use crate::trips::{Trip, load_changed_trips};
 use crate::values::Timestamp;
@@ -62,6 +64,8 @@ struct Deletion {
 struct SyncChanges {
     trips: Vec<Trip>,
     itinerary_items: Vec<ItineraryItem>,
+    packing_items: Vec<PackingItem>,
+    expenses: Vec<Expense>,
     deletions: Vec<Deletion>,
 }
 
@@ -171,6 +175,8 @@ async fn load_changes(
     Ok(SyncChanges {
         trips: load_changed_trips(connection, range).await?,
         itinerary_items: load_changed_itinerary_items(connection, range).await?,
+        packing_items: load_changed_packing_items(connection, range).await?,
+        expenses: load_changed_expenses(connection, range).await?,
         deletions: load_deletions(connection, range).await?,
     })
 }

@@ -15,6 +15,8 @@ use crate::values::Timestamp;
 pub enum Entity {
     Trip,
     ItineraryItem,
+    PackingItem,
+    Expense,
 }
 
 impl Entity {
@@ -23,6 +25,8 @@ impl Entity {
         match self {
             Self::Trip => 500,
             Self::ItineraryItem => 10_000,
+            Self::PackingItem => 1000,
+            Self::Expense => 20_000,
         }
     }
 

@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::record::{Entity, RecordKey};
 use crate::error::{ApiError, ApiResult};
+use crate::events::EventHub;
 use crate::state::AppState;
 use crate::trips::require_owned_trip;
 use crate::values::Timestamp;
@@ -13,6 +14,7 @@ use crate::values::Timestamp;
 /// deletes the entity's own row through `get_connection`, then calls `commit`.
 pub struct SyncWrite {
     transaction: PgTransaction<'static>,
+    event_hub: EventHub,
     key: RecordKey,
     /// The value to store in the row's `version` column.
     pub version: i64,
@@ -69,7 +71,9 @@ impl SyncWrite {
     }
 
     pub async fn commit(self) -> ApiResult<()> {
-        Ok(self.transaction.commit().await?)
+        self.transaction.commit().await?;
+        self.event_hub.notify_user(self.key.owner_id);
+        Ok(())
     }
 
     async fn begin(state: &AppState, key: RecordKey) -> ApiResult<Self> {
@@ -80,6 +84,7 @@ impl SyncWrite {
         }
         Ok(Self {
             transaction,
+            event_hub: state.event_hub.clone(),
             key,
             version,
         })

@@ -10,5 +10,5 @@ mod text;
 pub use credentials::{Email, NewPassword, Secret};
 pub use datetime::{CalendarDate, LocalTime, Timestamp};
 pub use geography::{CountryCode, Latitude, Longitude};
-pub use money::{Amount, CurrencyCode};
+pub use money::{Amount, CurrencyCode, Rate};
 pub use text::{OptionalText, Text};

@@ -1,9 +1,10 @@
 use iso_currency::Currency;
-use rust_decimal::Decimal;
+use rust_decimal::{Decimal, RoundingStrategy};
 use serde::{Deserialize, Serialize, Serializer};
 use utoipa::ToSchema;
 
 const AMOUNT_DECIMAL_PLACES: u32 = 2;
+const RATE_DECIMAL_PLACES: u32 = 12;
 /// Exclusive upper bound, set by the NUMERIC(12, 2) columns.
 const DECIMAL_LIMIT: i64 = 10_000_000_000;
 
@@ -42,6 +43,17 @@ impl TryFrom<String> for CurrencyCode {
 #[schema(value_type = String, pattern = r"^[0-9]{1,10}(\.[0-9]{1,2})?$", examples("12.50"))]
 pub struct Amount(pub Decimal);
 
+impl Amount {
+    /// Rounds half up. Returns `None` when the result exceeds the maximum amount.
+    pub fn convert_at_rate(self, rate: Rate) -> Option<Self> {
+        let converted = self.0.checked_mul(rate.0)?.round_dp_with_strategy(
+            AMOUNT_DECIMAL_PLACES,
+            RoundingStrategy::MidpointAwayFromZero,
+        );
+        (converted < DECIMAL_LIMIT.into()).then_some(Self(converted))
+    }
+}
+
 impl TryFrom<String> for Amount {
     type Error = String;
 
@@ -53,6 +65,27 @@ impl TryFrom<String> for Amount {
 impl Serialize for Amount {
     fn serialize<S: Serializer>(&self, serializer: S) -> Result<S::Ok, S::Error> {
         serializer.collect_str(&format_args!("{:.2}", self.0))
+    }
+}
+
+/// An exchange rate above 0, as a decimal string with at most 12 decimals.
+#[derive(Clone, Copy, Deserialize, ToSchema, sqlx::Type)]
+#[serde(try_from = "String")]
+#[sqlx(transparent)]
+#[schema(value_type = String, pattern = r"^[0-9]{1,10}(\.[0-9]{1,12})?$", examples("0.026"))]
+pub struct Rate(pub Decimal);
+
+impl TryFrom<String> for Rate {
+    type Error = String;
+
+    fn try_from(input: String) -> Result<Self, String> {
+        parse_positive_decimal(&input, RATE_DECIMAL_PLACES).map(Self)
+    }
+}
+
+impl Serialize for Rate {
+    fn serialize<S: Serializer>(&self, serializer: S) -> Result<S::Ok, S::Error> {
+        serializer.collect_str(&self.0.normalize())
     }
 }
 

@@ -3,8 +3,11 @@
 
 mod auth;
 mod errors;
+mod events;
+mod expenses;
 mod itinerary;
 mod openapi;
+mod packing;
 mod places;
 mod process;
 mod support;

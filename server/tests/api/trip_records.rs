@@ -15,13 +15,29 @@ struct Resource {
     create_body: fn(Value) -> Value,
 }
 
-const RESOURCES: &[Resource] = &[Resource {
-    list_segment: "days",
-    record_segment: "days/items",
-    table_name: "itinerary_items",
-    max_count: 10_000,
-    create_body: create_itinerary_item_body,
-}];
+const RESOURCES: &[Resource] = &[
+    Resource {
+        list_segment: "days",
+        record_segment: "days/items",
+        table_name: "itinerary_items",
+        max_count: 10_000,
+        create_body: create_itinerary_item_body,
+    },
+    Resource {
+        list_segment: "packing",
+        record_segment: "packing",
+        table_name: "packing_items",
+        max_count: 1000,
+        create_body: create_packing_item_body,
+    },
+    Resource {
+        list_segment: "expenses",
+        record_segment: "expenses",
+        table_name: "expenses",
+        max_count: 20_000,
+        create_body: create_expense_body,
+    },
+];
 
 /// The address of a record that has not been written yet.
 #[derive(Clone, Copy)]

@@ -37,6 +37,49 @@ export const itineraryItems = sqliteTable(
   (table) => [index("itinerary_items_trip_index").on(table.tripId)],
 );
 
+export const packingItems = sqliteTable(
+  "packing_items",
+  {
+    id: text().primaryKey(),
+    tripId: text().notNull(),
+    name: text().notNull(),
+    category: text().$type<ApiSchemas["PackingCategory"]>().notNull(),
+    quantity: integer().notNull(),
+    packed: integer({ mode: "boolean" }).notNull(),
+    order: integer().notNull(),
+    updatedAt: text().notNull(),
+  },
+  (table) => [index("packing_items_trip_index").on(table.tripId)],
+);
+
+/** Amounts and rates are decimal strings, so that SQLite never converts them to floats. */
+export const expenses = sqliteTable(
+  "expenses",
+  {
+    id: text().primaryKey(),
+    tripId: text().notNull(),
+    amount: text().notNull(),
+    currency: text().notNull(),
+    rate: text().notNull(),
+    tripCurrency: text().notNull(),
+    amountInTripCurrency: text().notNull(),
+    category: text().$type<ApiSchemas["ExpenseCategory"]>().notNull(),
+    date: text().notNull(),
+    note: text(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+  },
+  (table) => [
+    index("expenses_trip_index").on(table.tripId),
+    index("expenses_rate_index").on(
+      table.tripCurrency,
+      table.currency,
+      table.createdAt,
+      table.rate,
+    ),
+  ],
+);
+
 export const tombstones = sqliteTable(
   "tombstones",
   {

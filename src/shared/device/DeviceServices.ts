@@ -15,6 +15,12 @@ export type Connectivity = {
   subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe;
 };
 
+/** A `fetch` whose body can be read as it arrives, which axios on React Native cannot do. */
+export type FetchStream = (
+  url: string,
+  init: { headers: Record<string, string>; signal: AbortSignal },
+) => Promise<{ status: number; body: ReadableStream<Uint8Array> | null }>;
+
 export type HapticEffect = "lift" | "drop" | "selection";
 
 export type SqlValue = string | number | null;
@@ -38,6 +44,7 @@ export type DeviceServices = {
   clock: Clock;
   connectivity: Connectivity;
   httpClient: AxiosInstance;
+  fetchStream: FetchStream;
   tokenStorage: TokenStorage;
   openSqlConnection: () => Promise<SqlConnection>;
   playHapticEffect: (effect: HapticEffect) => void;

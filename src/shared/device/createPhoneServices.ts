@@ -1,5 +1,6 @@
 import { addEventListener } from "@react-native-community/netinfo";
 import { create as createHttpClient } from "axios";
+import { fetch as fetchStream } from "expo/fetch";
 import * as Haptics from "expo-haptics";
 import * as SecureStore from "expo-secure-store";
 
@@ -26,6 +27,7 @@ export function createPhoneServices(): DeviceServices {
       subscribe: (listener) => addEventListener((state) => listener(state.isConnected !== false)),
     },
     httpClient: createHttpClient({ baseURL: apiUrl }),
+    fetchStream,
     tokenStorage: {
       readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
       writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),

@@ -12,6 +12,12 @@ function getRecordName({ entity, payload }: RejectedChange): string {
       return `the trip “${(record as RecordTypes[typeof entity]).name}”`;
     case "itineraryItem":
       return `“${(record as RecordTypes[typeof entity]).title}”`;
+    case "packingItem":
+      return `“${(record as RecordTypes[typeof entity]).name}”`;
+    case "expense": {
+      const { amount, currency } = record as RecordTypes[typeof entity];
+      return `an expense of ${amount} ${currency}`;
+    }
   }
 }
 

@@ -43,3 +43,8 @@ export function clampValue<Value extends number | string>(
   if (value < minimum) return minimum;
   return value > maximum ? maximum : value;
 }
+
+/** `Object.keys` for an object whose type lists all of its keys. */
+export function listKeys<Key extends string>(object: Record<Key, unknown>): Key[] {
+  return Object.keys(object) as Key[];
+}

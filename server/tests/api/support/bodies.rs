@@ -40,3 +40,20 @@ pub fn create_itinerary_item_body(overrides: Value) -> Value {
     let defaults = json!({ "date": "2027-03-02", "title": "Night train", "order": 1024, "updatedAt": UPDATED_AT });
     merge_fields(defaults, overrides)
 }
+
+pub fn create_packing_item_body(overrides: Value) -> Value {
+    let defaults = json!({
+        "name": "Socks", "category": "clothes", "quantity": 3, "packed": false, "order": 1,
+        "updatedAt": UPDATED_AT,
+    });
+    merge_fields(defaults, overrides)
+}
+
+pub fn create_expense_body(overrides: Value) -> Value {
+    let defaults = json!({
+        "amount": "1000.00", "currency": "THB", "rate": "0.026", "tripCurrency": "EUR",
+        "category": "food", "date": "2027-03-02", "note": "Cooking class",
+        "createdAt": EARLIER, "updatedAt": UPDATED_AT,
+    });
+    merge_fields(defaults, overrides)
+}

@@ -1,0 +1,118 @@
+use std::io::{BufRead, BufReader, Write};
+use std::net::TcpStream;
+use std::time::Duration;
+
+use sqlx::PgPool;
+use tokio::sync::mpsc;
+
+use crate::support::*;
+
+const EVENT_TIMEOUT: Duration = Duration::from_secs(20);
+
+struct EventStream(mpsc::UnboundedReceiver<String>);
+
+impl EventStream {
+    /// Connects and consumes the event that is sent on connect.
+    async fn open(server: &ServerProcess, user: &TestUser) -> Self {
+        let mut socket = TcpStream::connect(&server.address).unwrap();
+        write!(
+            socket,
+            "GET /events HTTP/1.0\r\nAuthorization: Bearer {}\r\n\r\n",
+            user.token
+        )
+        .unwrap();
+        let (sender, receiver) = mpsc::unbounded_channel();
+        std::thread::spawn(move || {
+            let lines = BufReader::new(socket).lines().map_while(Result::ok);
+            lines
+                .filter(|line| line.starts_with("data:"))
+                .try_for_each(|line| sender.send(line))
+        });
+        let mut stream = Self(receiver);
+        stream.receive_event().await.unwrap();
+        stream
+    }
+
+    /// Returns `None` when the stream has ended.
+    async fn receive_event(&mut self) -> Option<String> {
+        tokio::time::timeout(EVENT_TIMEOUT, self.0.recv())
+            .await
+            .unwrap()
+    }
+}
+
+/// Returns once the process listens, so that its start-up notification reaches no stream.
+async fn start_listening_server(pool: &PgPool) -> ServerProcess {
+    let server = ServerProcess::start(pool, &[]).await;
+    let query = "SELECT FROM pg_stat_activity
+                 WHERE datname = current_database() AND query LIKE 'LISTEN%' AND state = 'idle'";
+    while sqlx::query(query)
+        .fetch_optional(pool)
+        .await
+        .unwrap()
+        .is_none()
+    {}
+    server
+}
+
+#[sqlx::test]
+async fn write_through_another_process_sends_an_event(pool: PgPool) {
+    let server = start_listening_server(&pool).await;
+    let user = create_user(&pool).await;
+    let mut stream = EventStream::open(&server, &user).await;
+
+    user.create_trip().await;
+
+    assert_eq!(
+        stream.receive_event().await.as_deref(),
+        Some("data: changed")
+    );
+}
+
+#[sqlx::test]
+async fn log_out_ends_the_stream(pool: PgPool) {
+    let server = start_listening_server(&pool).await;
+    let user = create_user(&pool).await;
+    let mut stream = EventStream::open(&server, &user).await;
+
+    user.post("/auth/logout").expect_success().await;
+
+    assert_eq!(stream.receive_event().await, None);
+}
+
+#[sqlx::test]
+async fn write_by_another_user_sends_no_event(pool: PgPool) {
+    let server = start_listening_server(&pool).await;
+    let mut stream = EventStream::open(&server, &create_user(&pool).await).await;
+    let writer = create_user(&pool).await;
+    let mut writer_stream = EventStream::open(&server, &writer).await;
+
+    writer.create_trip().await;
+    writer_stream.receive_event().await;
+    server.send_sigterm();
+
+    assert_eq!(stream.receive_event().await, None);
+}
+
+#[sqlx::test]
+async fn open_stream_does_not_block_shutdown(pool: PgPool) {
+    let server = start_listening_server(&pool).await;
+    let _stream = EventStream::open(&server, &create_user(&pool).await).await;
+
+    server.send_sigterm();
+
+    let (exit_status, _) = server.wait_for_exit();
+    assert!(exit_status.success());
+}
+
+#[sqlx::test]
+async fn listener_reconnect_sends_an_event(pool: PgPool) {
+    let server = start_listening_server(&pool).await;
+    let mut stream = EventStream::open(&server, &create_user(&pool).await).await;
+
+    let query = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+                 WHERE datname = current_database() AND query LIKE 'LISTEN%'";
+    sqlx::query(query).execute(&pool).await.unwrap();
+
+    assert!(stream.receive_event().await.is_some());
+}
