@@ -1,9 +1,10 @@
 //! The API's one error format.
 
 use std::collections::BTreeMap;
+use std::time::Duration;
 
 use axum::Json;
-use axum::http::{Method, StatusCode};
+use axum::http::{Method, StatusCode, header};
 use axum::response::{IntoResponse, Response};
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -18,6 +19,10 @@ pub enum ApiError {
     InvalidSession,
     #[error("email and password do not match an account")]
     InvalidCredentials,
+    #[error("only the author of a spot can change it")]
+    NotAuthor,
+    #[error("the author of a spot cannot report it")]
+    CannotReportOwnSpot,
     /// Also returned for another user's resource, so that a response does not describe it.
     #[error("{0} was not found")]
     NotFound(String),
@@ -35,6 +40,8 @@ pub enum ApiError {
     InvalidValue { field: String, reason: String },
     #[error("{0}")]
     LimitExceeded(String),
+    #[error("the limit on spots created in 24 hours is reached")]
+    SpotLimitReached { retry_after: Duration },
     #[error("the database is unavailable")]
     DatabaseUnavailable(#[source] sqlx::Error),
     #[error("internal server error")]
@@ -48,6 +55,8 @@ pub enum ErrorCode {
     MalformedRequest,
     InvalidSession,
     InvalidCredentials,
+    NotAuthor,
+    CannotReportOwnSpot,
     NotFound,
     MethodNotAllowed,
     EmailTaken,
@@ -56,6 +65,7 @@ pub enum ErrorCode {
     BodyTooLarge,
     InvalidValue,
     LimitExceeded,
+    SpotLimitReached,
     DatabaseUnavailable,
     InternalError,
 }
@@ -80,12 +90,21 @@ impl ApiError {
         }
     }
 
+    fn get_retry_after_seconds(&self) -> Option<u64> {
+        match self {
+            Self::SpotLimitReached { retry_after } => Some(retry_after.as_secs_f64().ceil() as u64),
+            _ => None,
+        }
+    }
+
     fn get_status_and_code(&self) -> (StatusCode, ErrorCode) {
         use {ErrorCode as Code, StatusCode as Status};
         match self {
             Self::MalformedRequest(_) => (Status::BAD_REQUEST, Code::MalformedRequest),
             Self::InvalidSession => (Status::UNAUTHORIZED, Code::InvalidSession),
             Self::InvalidCredentials => (Status::UNAUTHORIZED, Code::InvalidCredentials),
+            Self::NotAuthor => (Status::FORBIDDEN, Code::NotAuthor),
+            Self::CannotReportOwnSpot => (Status::FORBIDDEN, Code::CannotReportOwnSpot),
             Self::NotFound(_) => (Status::NOT_FOUND, Code::NotFound),
             Self::MethodNotAllowed(_) => (Status::METHOD_NOT_ALLOWED, Code::MethodNotAllowed),
             Self::EmailTaken => (Status::CONFLICT, Code::EmailTaken),
@@ -94,6 +113,7 @@ impl ApiError {
             Self::BodyTooLarge(_) => (Status::PAYLOAD_TOO_LARGE, Code::BodyTooLarge),
             Self::InvalidValue { .. } => (Status::UNPROCESSABLE_ENTITY, Code::InvalidValue),
             Self::LimitExceeded(_) => (Status::UNPROCESSABLE_ENTITY, Code::LimitExceeded),
+            Self::SpotLimitReached { .. } => (Status::TOO_MANY_REQUESTS, Code::SpotLimitReached),
             Self::DatabaseUnavailable(_) => {
                 (Status::SERVICE_UNAVAILABLE, Code::DatabaseUnavailable)
             }
@@ -106,6 +126,9 @@ impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
         let (status, code) = self.get_status_and_code();
         let message = self.to_string();
+        let headers = self
+            .get_retry_after_seconds()
+            .map(|seconds| [(header::RETRY_AFTER, seconds)]);
         // Causes are logged with Display: the Debug form of a database error includes row values.
         let fields = match self {
             Self::InvalidValue { field, reason } => Some(BTreeMap::from([(field, reason)])),
@@ -121,6 +144,7 @@ impl IntoResponse for ApiError {
         };
         (
             status,
+            headers,
             Json(ErrorBody {
                 code,
                 message,

@@ -14,6 +14,7 @@ mod health;
 mod itinerary;
 mod openapi;
 mod packing;
+mod spots;
 mod sync;
 mod trips;
 mod users;

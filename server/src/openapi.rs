@@ -4,11 +4,12 @@ use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{Content, OpenApi, Ref, ResponseBuilder};
 
 use crate::error::ErrorBody;
+use crate::spots::SpotSort;
 
 #[derive(utoipa::OpenApi)]
 #[openapi(
     info(title = "Daypack API"),
-    components(schemas(ErrorBody)),
+    components(schemas(ErrorBody, SpotSort)),
     security(("sessionToken" = []))
 )]
 struct BaseDocument;

@@ -9,14 +9,12 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use crate::auth::Session;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
 use crate::state::AppState;
 use crate::sync::{DeleteQuery, Entity, RecordPath, SyncWrite, VersionRange};
 use crate::trips::{TripPath, require_owned_trip};
-use crate::values::{Text, Timestamp};
-
-const MAX_QUANTITY: i32 = 99;
+use crate::values::{BoundedInteger, Text, Timestamp};
 
 #[derive(Clone, Copy, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
@@ -49,21 +47,11 @@ struct PackingItemRequest {
     #[schema(value_type = String, min_length = 1, max_length = 50)]
     name: Text<1, 50>,
     category: PackingCategory,
-    #[schema(minimum = 1, maximum = 99)]
-    quantity: i32,
+    #[schema(value_type = i32, minimum = 1, maximum = 99)]
+    quantity: BoundedInteger<1, 99>,
     packed: bool,
     order: i32,
     updated_at: Timestamp,
-}
-
-impl PackingItemRequest {
-    fn validate(&self) -> ApiResult<()> {
-        if !(1..=MAX_QUANTITY).contains(&self.quantity) {
-            let reason = format!("({}) must be from 1 to {MAX_QUANTITY}", self.quantity);
-            return Err(ApiError::invalid_value("quantity", reason));
-        }
-        Ok(())
-    }
 }
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
@@ -112,7 +100,6 @@ async fn upsert_packing_item(
     Path(path): Path<RecordPath>,
     Json(request): Json<PackingItemRequest>,
 ) -> ApiResult<Json<PackingItem>> {
-    request.validate()?;
     let key = path.to_key(Entity::PackingItem, session.user_id);
     let mut write = SyncWrite::begin_upsert(&state, key, request.updated_at).await?;
     let record = sqlx::query_as!(
@@ -130,7 +117,7 @@ async fn upsert_packing_item(
         key.trip_id,
         request.name.as_str(),
         request.category as PackingCategory,
-        request.quantity,
+        request.quantity.0,
         request.packed,
         request.order,
         request.updated_at.0,

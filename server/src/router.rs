@@ -15,7 +15,7 @@ use crate::error::ApiError;
 use crate::extract::MAX_BODY_BYTES;
 use crate::state::AppState;
 use crate::{
-    auth, events, expenses, health, itinerary, openapi, packing, places, sync, trips, users,
+    auth, events, expenses, health, itinerary, openapi, packing, places, spots, sync, trips, users,
 };
 
 /// Set on every response, so that the app can tell it from that of a captive portal or a proxy.
@@ -31,6 +31,7 @@ fn build_api_routes() -> OpenApiRouter<AppState> {
         .merge(itinerary::build_routes())
         .merge(packing::build_routes())
         .merge(places::build_routes())
+        .merge(spots::build_routes())
         .merge(sync::build_routes())
         .merge(trips::build_routes())
         .merge(users::build_routes())
@@ -45,7 +46,7 @@ pub fn build_router(state: AppState, config: &Config) -> Router {
         .allow_origin(config.cors_allowed_origins.clone())
         .allow_methods(Any)
         .allow_headers([header::AUTHORIZATION, header::CONTENT_TYPE])
-        .expose_headers([API_MARKER_HEADER])
+        .expose_headers([API_MARKER_HEADER, header::RETRY_AFTER])
         .max_age(CORS_PREFLIGHT_MAX_AGE);
     let trace = TraceLayer::new_for_http()
         .make_span_with(create_request_span)

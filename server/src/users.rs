@@ -1,6 +1,6 @@
 use axum::extract::State;
 use serde::Serialize;
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor, PgPool};
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -39,4 +39,16 @@ pub async fn load_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> ApiResul
     .fetch_optional(executor)
     .await?
     .ok_or(ApiError::InvalidSession)
+}
+
+/// Locks the user's row until commit, which serializes that user's concurrent requests.
+pub async fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {
+    sqlx::query_scalar!(
+        "SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE",
+        user_id
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or(ApiError::InvalidSession)?;
+    Ok(())
 }

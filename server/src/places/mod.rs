@@ -20,6 +20,7 @@ use crate::values::Text;
 use search::{Place, find_places};
 
 pub use loader::{load_bundled_gazetteer, load_gazetteer};
+pub(crate) use normalize::normalize_name;
 
 #[derive(Deserialize, IntoParams)]
 struct PlaceQuery {

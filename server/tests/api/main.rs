@@ -10,6 +10,7 @@ mod openapi;
 mod packing;
 mod places;
 mod process;
+mod spots;
 mod support;
 mod sync;
 mod trip_records;

@@ -1,14 +1,15 @@
 use std::rc::Rc;
 
 use axum::http::Method;
-use axum_test::{TestRequest, TestServer};
+use axum_test::{TestRequest, TestResponse, TestServer};
 use clap::Parser;
 use daypack_server::{config::Config, router::build_router, state::AppState};
+use futures_util::future::join_all;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{create_sign_up_body, create_trip_body};
+use super::{create_sign_up_body, create_spot_body, create_trip_body};
 
 pub const JWT_SECRET: &str = "test-secret-of-at-least-32-bytes";
 
@@ -33,6 +34,19 @@ impl TestApp {
         Self {
             server: Rc::new(TestServer::new(build_router(state, &config))),
         }
+    }
+
+    /// Reports the spot from three new accounts, and returns them.
+    pub async fn hide_spot(&self, spot_path: &str) -> Vec<TestUser> {
+        let reporters = self.create_users(3).await;
+        for reporter in &reporters {
+            reporter.report_spot(spot_path).expect_success().await;
+        }
+        reporters
+    }
+
+    pub async fn create_users(&self, user_count: usize) -> Vec<TestUser> {
+        join_all((0..user_count).map(|_| self.create_user())).await
     }
 
     pub async fn create_user(&self) -> TestUser {
@@ -93,8 +107,31 @@ impl TestUser {
             .await;
         trip_id
     }
+
+    pub fn post_spot(&self, overrides: Value) -> TestRequest {
+        self.post("/spots").json(&create_spot_body(overrides))
+    }
+
+    /// Returns the path of the new spot.
+    pub async fn create_spot(&self, overrides: Value) -> String {
+        let spot: Value = self.post_spot(overrides).expect_success().await.json();
+        format!("/spots/{}", spot["id"].as_str().unwrap())
+    }
+
+    pub fn upvote_spot(&self, spot_path: &str) -> TestRequest {
+        self.post(&format!("{spot_path}/vote"))
+    }
+
+    pub fn report_spot(&self, spot_path: &str) -> TestRequest {
+        self.post(&format!("{spot_path}/report"))
+            .json(&json!({ "reason": "closed" }))
+    }
 }
 
 pub async fn create_user(pool: &PgPool) -> TestUser {
     TestApp::new(pool).create_user().await
+}
+
+pub async fn send_concurrently(requests: impl Iterator<Item = TestRequest>) -> Vec<TestResponse> {
+    join_all(requests.map(TestRequest::into_future)).await
 }

@@ -57,3 +57,12 @@ pub fn create_expense_body(overrides: Value) -> Value {
     });
     merge_fields(defaults, overrides)
 }
+
+pub fn create_spot_body(overrides: Value) -> Value {
+    let defaults = json!({
+        "id": Uuid::new_v4(), "name": "Khao soi stall", "category": "food",
+        "description": "Curry noodles until they run out.", "priceLevel": 1,
+        "lat": 18.79, "lon": 98.98,
+    });
+    merge_fields(defaults, overrides)
+}

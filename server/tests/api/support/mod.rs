@@ -32,6 +32,26 @@ pub fn assert_invalid_field(response: &TestResponse, expected_field: &str) {
     );
 }
 
+pub fn count_status(responses: &[TestResponse], status: u16) -> usize {
+    responses
+        .iter()
+        .filter(|response| response.status_code() == status)
+        .count()
+}
+
+pub fn get_retry_after_seconds(response: &TestResponse) -> u64 {
+    response
+        .header("retry-after")
+        .to_str()
+        .unwrap()
+        .parse()
+        .unwrap()
+}
+
+pub async fn execute_sql(pool: &PgPool, statement: &'static str) {
+    sqlx::query(statement).execute(pool).await.unwrap();
+}
+
 /// Returns `field` of each object in the JSON array `records`.
 pub fn get_field_values(records: &Value, field: &str) -> Vec<Value> {
     records

@@ -1,0 +1,4 @@
+mod duplicates;
+mod editing;
+mod feedback;
+mod search;
