@@ -2,6 +2,8 @@ import { hasErrorCode } from "@/shared/api/ApiError";
 import { getLocalDate } from "@/shared/utils/dates";
 
 import { type ApiAccount, signUpAccount, uploadRecords } from "./apiAccount";
+import { createDemoExpenses } from "./demoExpenses";
+import { createDemoPackingItems } from "./demoPackingItems";
 import { createDemoItineraryItems, createDemoTrips, type DemoTrips } from "./demoTrips";
 
 export const DEMO_CREDENTIALS = { email: "demo@example.com", password: "daypack-demo" };
@@ -10,6 +12,8 @@ export async function uploadDemoTrips(account: ApiAccount, today: string): Promi
   const trips = createDemoTrips(today);
   await uploadRecords(account, "trip", Object.values(trips));
   await uploadRecords(account, "itineraryItem", createDemoItineraryItems(trips));
+  await uploadRecords(account, "packingItem", createDemoPackingItems(trips));
+  await uploadRecords(account, "expense", createDemoExpenses(trips));
   return trips;
 }
 

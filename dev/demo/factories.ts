@@ -2,8 +2,9 @@
 
 import { randomUUID } from "node:crypto";
 
+import { convertAmount } from "@/features/budget/conversion";
 import type { Destination } from "@/shared/api/types";
-import type { ItineraryItem, Trip } from "@/shared/sync/entities";
+import type { Expense, ItineraryItem, PackingItem, Trip } from "@/shared/sync/entities";
 
 export const DEFAULT_TRIP_ID = "00000000-0000-4000-8000-000000000000";
 
@@ -59,4 +60,42 @@ export function createDayItems(
     const [, title, time = null] = /^(.*?)(?: (\d\d:\d\d))?$/.exec(description)!;
     return createItineraryItem({ title, time, order: (index + 1) * 1024, ...overrides });
   });
+}
+
+export function createPackingItem(overrides: Partial<PackingItem> = {}): PackingItem {
+  return {
+    id: randomUUID(),
+    tripId: DEFAULT_TRIP_ID,
+    name: "Socks",
+    category: "clothes",
+    quantity: 1,
+    packed: false,
+    order: 1,
+    ...overrides,
+  };
+}
+
+export function createPackingItems(
+  names: string[],
+  overrides: Partial<PackingItem> = {},
+): PackingItem[] {
+  return names.map((name, order) => createPackingItem({ name, order, ...overrides }));
+}
+
+export function createExpense(overrides: Partial<Expense> = {}): Expense {
+  const { amount = "10.00", rate = "1" } = overrides;
+  return {
+    id: randomUUID(),
+    tripId: DEFAULT_TRIP_ID,
+    amount,
+    currency: "EUR",
+    rate,
+    tripCurrency: "EUR",
+    amountInTripCurrency: convertAmount(amount, rate)!,
+    category: "food",
+    date: "2027-03-01",
+    note: null,
+    createdAt: "2027-01-01T00:00:00.000Z",
+    ...overrides,
+  };
 }

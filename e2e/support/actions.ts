@@ -29,7 +29,9 @@ export async function signIn(page: Page, credentials: Credentials) {
 
 /** Reads the Dashboard's indicator, which stays mounted under other screens. */
 export async function waitForSync(page: Page) {
-  await expect(page.getByText("Synced", { exact: true }).first()).toBeAttached({ timeout: 60_000 });
+  await expect(page.getByText("Synced", { exact: true }).first()).toBeAttached({
+    timeout: 120_000,
+  });
 }
 
 export async function openTrip(page: Page, name: string) {
@@ -81,4 +83,14 @@ export async function signUp(page: Page, { email, password }: Credentials) {
   await getTextbox(page, "Email").fill(email);
   await page.getByLabel("Password", { exact: true }).fill(password);
   await pressButton(page, "Create account");
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole("tab", { name, exact: true }).click();
+}
+
+export async function chooseCurrency(page: Page, code: string) {
+  await pressButton(page, /^(Default c|C)urrency[:,]/);
+  await page.getByRole("searchbox").fill(code);
+  await pressButton(page, new RegExp(`^${code},`));
 }

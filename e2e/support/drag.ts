@@ -16,7 +16,7 @@ async function getStableBox(target: Locator) {
   return (await target.boundingBox())!;
 }
 
-/** A pointer that moves vertically in small steps, as a finger does. */
+/** A pointer that moves in small steps, as a finger does. */
 function createPointer(page: Page, device: InputDevice) {
   let point = { x: 0, y: 0 };
   return {
@@ -25,19 +25,19 @@ function createPointer(page: Page, device: InputDevice) {
       point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
       await device.press(point);
     },
-    async moveBy(distance: number) {
+    async moveBy(distance: number, axis: keyof Point = "y") {
       const stepCount = Math.ceil(Math.abs(distance) / PIXELS_PER_STEP);
       for (let step = 0; step < stepCount; step++) {
-        point = { ...point, y: point.y + distance / stepCount };
+        point = { ...point, [axis]: point[axis] + distance / stepCount };
         await device.move(point);
         await waitForFrames(page, 1);
       }
       await waitForFrames(page, 4);
     },
     release: () => device.release(point),
-    async swipeFrom(target: Locator, distance: number) {
+    async swipeFrom(target: Locator, distance: number, axis?: keyof Point) {
       await this.pressOn(target);
-      await this.moveBy(distance);
+      await this.moveBy(distance, axis);
       await this.release();
     },
   };

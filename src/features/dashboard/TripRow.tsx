@@ -9,6 +9,7 @@ import { Text } from "@/shared/ui/Text";
 import { formatDateRange } from "@/shared/utils/formatDates";
 import { getTripState } from "@/shared/utils/tripDates";
 
+import { TripStatistics } from "./TripStatistics";
 import { formatCountdown } from "./upNext";
 
 type Props = { trip: Trip; today: string };
@@ -38,6 +39,7 @@ export function TripRow({ trip, today }: Props): ReactElement {
         <Text variant="secondary" color="textMuted">
           {formatDateRange(trip, today) + countdown}
         </Text>
+        <TripStatistics trip={trip} />
       </View>
     </Pressable>
   );

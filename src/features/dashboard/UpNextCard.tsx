@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
+import { ExpenseEditorSheet } from "@/features/budget/ExpenseEditorSheet";
 import { selectItemsByDate } from "@/features/itinerary/sortDayItems";
 import type { Trip } from "@/shared/sync/entities";
 import { useTripRecords } from "@/shared/sync/hooks";
@@ -9,6 +10,7 @@ import { getTripPalette } from "@/shared/theme/colors";
 import { Button } from "@/shared/ui/Button";
 import { Card } from "@/shared/ui/Card";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
+import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { Text } from "@/shared/ui/Text";
 import { countDays } from "@/shared/utils/dates";
 import { formatDate } from "@/shared/utils/formatDates";
@@ -21,6 +23,7 @@ type Props = { trip: Trip; today: string };
 
 export function UpNextCard({ trip, today }: Props): ReactElement {
   const navigation = useNavigation();
+  const openOverlay = useOpenOverlay();
   const items = useTripRecords("itineraryItem", trip.id);
   const isOngoing = getTripState(trip, today) === "ongoing";
   const openTrip = (): void => navigation.navigate("TripDetail", { tripId: trip.id });
@@ -60,6 +63,13 @@ export function UpNextCard({ trip, today }: Props): ReactElement {
           <Button
             label={isOngoing ? "Open today" : "Open trip"}
             onPress={openTrip}
+            className="grow"
+          />
+          <Button
+            variant="secondary"
+            icon="add"
+            label="Add expense"
+            onPress={() => openOverlay(<ExpenseEditorSheet trip={trip} />)}
             className="grow"
           />
         </View>

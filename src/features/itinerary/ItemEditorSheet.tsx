@@ -10,6 +10,7 @@ import { pickChangedFields } from "@/shared/sync/recordChanges";
 import { useCommitChanges } from "@/shared/sync/useCommitChanges";
 import { Banner } from "@/shared/ui/Banner";
 import { Button } from "@/shared/ui/Button";
+import { FormButtons } from "@/shared/ui/form/FormButtons";
 import { TextField } from "@/shared/ui/form/TextField";
 import { FormSheet } from "@/shared/ui/overlay/FormSheet";
 import { useCurrentOverlay } from "@/shared/ui/overlay/OverlayContext";
@@ -83,15 +84,12 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
   }
 
   const footer = (
-    <View className="flex-row gap-3">
-      {item ? (
-        <Button
-          variant="danger"
-          icon="trash-outline"
-          label="Delete"
-          onPress={() => deleteAndClose(item)}
-        />
-      ) : (
+    <FormButtons
+      onSave={saveAndClose}
+      isSaveDisabled={isSubmitting}
+      onDelete={item && (() => deleteAndClose(item))}
+    >
+      {!item && (
         <Button
           variant="secondary"
           label="Save and add another"
@@ -100,8 +98,7 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
           className="shrink"
         />
       )}
-      <Button label="Save" onPress={saveAndClose} isDisabled={isSubmitting} className="grow" />
-    </View>
+    </FormButtons>
   );
 
   return (

@@ -1,9 +1,8 @@
-import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
+import { memo, type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
 import type { ItineraryItem, Trip } from "@/shared/sync/entities";
-import { useTripRecords } from "@/shared/sync/hooks";
 import { FLOATING_AREA_CLEARANCE, FloatingArea } from "@/shared/ui/FloatingArea";
 import { FloatingButton } from "@/shared/ui/FloatingButton";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
@@ -29,23 +28,19 @@ const SECTION_ACTIVATION_DISTANCE = 48;
 
 type Props = {
   trip: Trip;
+  items: ItineraryItem[];
   /** The tab's height while the trip header is collapsed. */
   maxHeight: number;
   /** Reports the list's scroll offset and the offset at which it opened. Not called during a drag. */
   onScroll: (offset: number, initialOffset: number) => void;
 };
 
-export function ItineraryTab(props: Props): ReactElement | null {
-  const items = useTripRecords("itineraryItem", props.trip.id);
-  return items ? <Itinerary {...props} items={items} /> : null;
-}
-
-function Itinerary({
+export const ItineraryTab = memo(function ItineraryTab({
   trip,
   items,
   maxHeight,
   onScroll,
-}: Props & { items: ItineraryItem[] }): ReactElement {
+}: Props): ReactElement {
   const openOverlay = useOpenOverlay();
   const today = useToday();
   const currentTime = useCurrentTime();
@@ -125,4 +120,4 @@ function Itinerary({
       </FloatingArea>
     </View>
   );
-}
+});

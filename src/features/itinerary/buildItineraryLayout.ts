@@ -1,7 +1,7 @@
 import type { ItineraryItem } from "@/shared/sync/entities";
 import type { CardRowPosition } from "@/shared/ui/Card";
 import type { ReorderableRow } from "@/shared/ui/ReorderableList";
-import { groupBy } from "@/shared/utils/collections";
+import { groupBy, sortByOrder } from "@/shared/utils/collections";
 
 import {
   calculateDayHeaderHeight,
@@ -10,7 +10,7 @@ import {
   calculateUnscheduledHeaderHeight,
   type RowMetrics,
 } from "./rowMetrics";
-import { sortByOrder, sortDayItems } from "./sortDayItems";
+import { sortDayItems } from "./sortDayItems";
 
 /** `sectionDate` is null in the Unscheduled section. */
 type BaseRow = ReorderableRow & { sectionDate: string | null };

@@ -1,11 +1,5 @@
 import type { ItineraryItem } from "@/shared/sync/entities";
-import { clampValue, compareStrings } from "@/shared/utils/collections";
-
-export function sortByOrder(items: readonly ItineraryItem[]): ItineraryItem[] {
-  return [...items].sort(
-    (left, right) => left.order - right.order || compareStrings(left.id, right.id),
-  );
-}
+import { clampValue, compareStrings, sortByOrder } from "@/shared/utils/collections";
 
 /**
  * Returns one day's items in display order. Untimed items keep the index that `order` gives them,

@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from "react";
 
+import { selectExpensesWithoutRate } from "@/features/budget/conversion";
 import { shiftItemDates } from "@/features/itinerary/itemChanges";
 import type { ItineraryItem, Trip } from "@/shared/sync/entities";
+import { useTripRecords } from "@/shared/sync/hooks";
 import type { RecordChange } from "@/shared/sync/recordChanges";
 import { useCommitChanges } from "@/shared/sync/useCommitChanges";
 import { Dialog } from "@/shared/ui/overlay/Dialog";
@@ -20,6 +22,10 @@ export function ExistingTripEditor({ trip, items }: Props): ReactElement {
   // `trip` follows changes from other devices, while the form keeps the values it opened with.
   const [original] = useState(trip);
   const [isSaved, setIsSaved] = useState(false);
+  const expenses = useTripRecords("expense", trip.id) ?? [];
+  const shouldAskForRates =
+    trip.currency !== original.currency &&
+    selectExpensesWithoutRate(expenses, trip.currency).length > 0;
 
   async function saveTrip(edited: TripFields): Promise<void> {
     const fields = pickEditedFields(original, edited);
@@ -79,6 +85,7 @@ export function ExistingTripEditor({ trip, items }: Props): ReactElement {
       tripId={trip.id}
       defaultValues={toFormValues(original)}
       isSaved={isSaved}
+      shouldAskForRates={shouldAskForRates}
       onSubmit={saveTrip}
       onDelete={confirmDeletion}
     />

@@ -2,9 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { View } from "react-native";
 
-import { Button } from "@/shared/ui/Button";
+import { FormButtons } from "@/shared/ui/form/FormButtons";
 import { IconButton } from "@/shared/ui/IconButton";
 import { DiscardDialog } from "@/shared/ui/overlay/DiscardDialog";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
@@ -25,6 +24,8 @@ type Props = {
   defaultValues: TripFormValues;
   /** Once true, the form leaves for the trip's detail screen without asking. */
   isSaved: boolean;
+  /** Whether to open Budget and its rate sheet after saving. */
+  shouldAskForRates?: boolean;
   onSubmit: (fields: TripFields) => Promise<void>;
   onDelete?: () => void;
 };
@@ -34,6 +35,7 @@ export function TripForm({
   tripId,
   defaultValues,
   isSaved,
+  shouldAskForRates = false,
   onSubmit,
   onDelete,
 }: Props): ReactElement {
@@ -49,21 +51,17 @@ export function TripForm({
   });
 
   useEffect(() => {
-    if (isSaved) navigation.dispatch(StackActions.popTo("TripDetail", { tripId }));
-  }, [isSaved, navigation, tripId]);
+    if (!isSaved) return;
+    const params = shouldAskForRates ? { tripId, tab: "Budget", shouldAskForRates } : { tripId };
+    navigation.dispatch(StackActions.popTo("TripDetail", params, { merge: true }));
+  }, [isSaved, navigation, shouldAskForRates, tripId]);
 
   const footer = (
-    <View className="flex-row gap-3">
-      {onDelete && (
-        <Button variant="danger" icon="trash-outline" label="Delete" onPress={onDelete} />
-      )}
-      <Button
-        label="Save"
-        onPress={form.handleSubmit(onSubmit)}
-        isDisabled={hasDateRangeError || isSubmitting || isSaved}
-        className="grow"
-      />
-    </View>
+    <FormButtons
+      onSave={form.handleSubmit(onSubmit)}
+      isSaveDisabled={hasDateRangeError || isSubmitting || isSaved}
+      onDelete={onDelete}
+    />
   );
 
   return (

@@ -1,22 +1,17 @@
 import type { ItineraryItem, Trip } from "@/shared/sync/entities";
-import { pickChangedFields } from "@/shared/sync/recordChanges";
+import { pickChangedFields, pickGroupIfChanged } from "@/shared/sync/recordChanges";
 import { type DateRange, getDayOffset, isDateInRange } from "@/shared/utils/dates";
 
 type TripFields = Omit<Trip, "id">;
 
-/**
- * Returns only what was edited since `original`, so that another device's edits to other fields
- * remain. Fields that are only valid together are returned together.
- */
+/** Returns only what was edited, so that another device's edits to other fields remain. */
 export function pickEditedFields(original: Trip, edited: TripFields): Partial<TripFields> {
-  const fields = pickChangedFields(original, edited);
-  if ("startDate" in fields || "endDate" in fields) {
-    Object.assign(fields, { startDate: edited.startDate, endDate: edited.endDate });
-  }
-  if ("currency" in fields || "budget" in fields) {
-    Object.assign(fields, { currency: edited.currency, budget: edited.budget });
-  }
-  return fields;
+  const { startDate, endDate, currency, budget } = edited;
+  return {
+    ...pickChangedFields(original, edited),
+    ...pickGroupIfChanged(original, { startDate, endDate }),
+    ...pickGroupIfChanged(original, { currency, budget }),
+  };
 }
 
 /** Returns the number of days by which both dates moved, or 0 if they did not move equally. */

@@ -69,6 +69,6 @@ export function toFormValues({
     endDate,
     currency,
     destinations,
-    budget: formatDecimalInput(budget ?? ""),
+    budget: formatDecimalInput(budget ?? "", currency),
   };
 }

@@ -5,7 +5,7 @@ import { account } from "@/shared/db/schema";
 import type { Connectivity, Unsubscribe } from "@/shared/device/DeviceServices";
 
 import { calculateRetryDelay } from "./calculateRetryDelay";
-import { countPendingChanges, readOldestPendingChange } from "./pendingChangeQueue";
+import { countPendingChanges, readOldestPendingChanges } from "./pendingChangeQueue";
 import { pullChanges, type RejectedChange } from "./pullChanges";
 import { pushPendingChanges } from "./pushPendingChanges";
 import type { SyncContext } from "./SyncContext";
@@ -59,12 +59,21 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   let failureCount = 0;
 
   async function refreshStatus(): Promise<void> {
-    const status = await database.runQuery(async (executor) => ({
-      pendingChangeCount: await countPendingChanges(executor),
-      isStalled:
-        ((await readOldestPendingChange(executor))?.attempts ?? 0) >= STALLED_ATTEMPT_COUNT,
+    await database.runQuery(async (executor) => {
+      const [oldestChange] = await readOldestPendingChanges(executor, 1);
+      statusStore.setState({
+        pendingChangeCount: await countPendingChanges(executor),
+        isStalled: oldestChange !== undefined && oldestChange.attempts >= STALLED_ATTEMPT_COUNT,
+      });
+    });
+  }
+
+  function handleChangeDequeued(): void {
+    statusStore.setState((status) => ({
+      pendingChangeCount: status.pendingChangeCount - 1,
+      isStalled: false,
+      failure: null,
     }));
-    statusStore.setState(status);
   }
 
   async function pushThenPull(signal: AbortSignal): Promise<void> {
@@ -74,7 +83,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
     statusStore.setState({ isRunning: true });
     const context = { database, api, clock, signal };
-    await pushPendingChanges(context, refreshStatus).finally(refreshStatus);
+    await pushPendingChanges(context, handleChangeDequeued).finally(refreshStatus);
     const result = await pullChanges(context);
     if (result === null) {
       isRunRequested = true;

@@ -1,5 +1,4 @@
 import { type QueryKey, useQuery } from "@tanstack/react-query";
-import { eq } from "drizzle-orm";
 import { useStore } from "zustand";
 
 import type { QueryExecutor } from "@/shared/db/openDatabase";
@@ -8,7 +7,8 @@ import { useRuntime } from "@/shared/RuntimeContext";
 
 import { DERIVED_QUERY_KEY, getRecordListKey } from "./createLocalStore";
 import type { SyncStatus } from "./createSyncEngine";
-import { ENTITY_DEFINITIONS, type RecordTypes, type Trip, type TripChildEntity } from "./entities";
+import type { RecordTypes, Trip, TripChildEntity } from "./entities";
+import { readTripRecords } from "./recordStates";
 
 type ReadData<Data> = (executor: QueryExecutor) => PromiseLike<Data>;
 
@@ -34,11 +34,9 @@ export function useTripRecords<Kind extends TripChildEntity>(
   entity: Kind,
   tripId: string,
 ): RecordTypes[Kind][] | undefined {
-  const { table } = ENTITY_DEFINITIONS[entity];
-  return useLocalQuery(getRecordListKey(entity, tripId), async (executor) => {
-    const records: unknown[] = await executor.select().from(table).where(eq(table.tripId, tripId));
-    return records as RecordTypes[Kind][];
-  });
+  return useLocalQuery(getRecordListKey(entity, tripId), (executor) =>
+    readTripRecords(executor, entity, tripId),
+  );
 }
 
 /** Reads data that aggregates records, and reads it again after every write. */

@@ -27,8 +27,9 @@ export async function countPendingChanges(executor: QueryExecutor): Promise<numb
   return executor.$count(pendingChanges);
 }
 
-export async function readOldestPendingChange(
+export async function readOldestPendingChanges(
   executor: QueryExecutor,
-): Promise<PendingChange | undefined> {
-  return executor.select().from(pendingChanges).orderBy(pendingChanges.id).limit(1).get();
+  maxCount: number,
+): Promise<PendingChange[]> {
+  return executor.select().from(pendingChanges).orderBy(pendingChanges.id).limit(maxCount);
 }

@@ -4,7 +4,7 @@ import type { QueryExecutor } from "@/shared/db/openDatabase";
 import { account, pendingChanges, rejectedChanges } from "@/shared/db/schema";
 
 import { ENTITIES, ENTITY_DEFINITIONS } from "./entities";
-import { enqueueStates, readOldestPendingChange } from "./pendingChangeQueue";
+import { countPendingChanges, enqueueStates } from "./pendingChangeQueue";
 import { pickChangedFields } from "./recordChanges";
 import {
   deleteAllRecordStates,
@@ -75,7 +75,7 @@ async function applyDownload(
 ): Promise<PullResult> {
   await transaction.update(account).set({ serverClockOffsetMs });
   // The download may be older than a write made while it was in flight.
-  if (await readOldestPendingChange(transaction)) return null;
+  if ((await countPendingChanges(transaction)) > 0) return null;
 
   if (isFullDownload) await deleteAllRecordStates(transaction);
   const changedStates = isFullDownload ? states : await omitStoredStates(transaction, states);

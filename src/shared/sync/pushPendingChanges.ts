@@ -6,27 +6,33 @@ import type { QueryExecutor } from "@/shared/db/openDatabase";
 import { account, pendingChanges, rejectedChanges } from "@/shared/db/schema";
 
 import { ENTITY_DEFINITIONS } from "./entities";
-import { type PendingChange, readOldestPendingChange } from "./pendingChangeQueue";
+import { type PendingChange, readOldestPendingChanges } from "./pendingChangeQueue";
 import type { SyncContext } from "./SyncContext";
 
+const READ_BATCH_SIZE = 100;
 /** Statuses for which sending the same change again cannot succeed. */
 const REJECTION_STATUSES: readonly (number | null)[] = [400, 403, 404, 413, 422];
 
 /** Sends the queue in order until it is empty. Throws at the first change that must be retried. */
 export async function pushPendingChanges(
   context: SyncContext,
-  onChangeDequeued: () => Promise<void>,
+  onChangeDequeued: () => void,
 ): Promise<void> {
   const { database } = context;
   for (;;) {
-    const change = await database.runQuery(readOldestPendingChange);
-    if (!change) return;
-    const outcome = await sendChange(context, change);
-    await database.runTransaction(async (transaction) => {
-      await transaction.delete(pendingChanges).where(eq(pendingChanges.id, change.id));
-      if (outcome === "rejected") await recordRejection(transaction, change);
-    });
-    await onChangeDequeued();
+    const changes = await database.runQuery((executor) =>
+      readOldestPendingChanges(executor, READ_BATCH_SIZE),
+    );
+    if (changes.length === 0) return;
+    for (const change of changes) {
+      const outcome = await sendChange(context, change);
+      if (outcome === "rejected")
+        await database.runTransaction((transaction) => recordRejection(transaction, change));
+      await database.runQuery((executor) =>
+        executor.delete(pendingChanges).where(eq(pendingChanges.id, change.id)),
+      );
+      onChangeDequeued();
+    }
   }
 }
 

@@ -68,3 +68,11 @@ export function pickChangedFields<Fields extends object>(
   );
   return Object.fromEntries(entries) as Partial<Fields>;
 }
+
+/** Returns all of `group` if any of it was edited. For fields that are only valid together. */
+export function pickGroupIfChanged<Fields extends object>(
+  original: NoInfer<Fields>,
+  group: Fields,
+): Partial<Fields> {
+  return Object.keys(pickChangedFields(original, group)).length > 0 ? group : {};
+}

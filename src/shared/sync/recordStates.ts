@@ -9,7 +9,9 @@ import {
   type Entity,
   ENTITY_DEFINITIONS,
   getTripId,
+  type RecordTypes,
   type SyncedRecord,
+  type TripChildEntity,
   TRIP_CHILD_ENTITIES,
 } from "./entities";
 
@@ -27,6 +29,16 @@ export function toRecordState(
   row: SyncedRecord & { updatedAt: string },
 ): RecordState {
   return { entity, id: row.id, tripId: getTripId(row), updatedAt: row.updatedAt, record: row };
+}
+
+export async function readTripRecords<Kind extends TripChildEntity>(
+  executor: QueryExecutor,
+  entity: Kind,
+  tripId: string,
+): Promise<RecordTypes[Kind][]> {
+  const { table } = ENTITY_DEFINITIONS[entity as TripChildEntity];
+  const records: unknown[] = await executor.select().from(table).where(eq(table.tripId, tripId));
+  return records as RecordTypes[Kind][];
 }
 
 /** Returns the stored states of `keys` by id. An id that was never stored has no entry. */

@@ -9,15 +9,19 @@ import { Toast } from "./Toast";
 /** Bottom padding that lets a list's last row scroll clear of a floating button. */
 export const FLOATING_AREA_CLEARANCE = 128;
 
-type Props = { children?: ReactNode };
+type Props = {
+  children?: ReactNode;
+  /** Whether the screen has its own bar below, which already covers the safe area. */
+  hasBottomBar?: boolean;
+};
 
 /** Stacks a screen's floating buttons above the current toast. Every screen with toasts has one. */
-export function FloatingArea({ children }: Props): ReactElement {
+export function FloatingArea({ children, hasBottomBar = false }: Props): ReactElement {
   const isFocused = useIsFocused();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.area, { bottom: 16 + (hasTabBar ? 0 : insets.bottom) }]}>
+    <View style={[styles.area, { bottom: 16 + (hasTabBar || hasBottomBar ? 0 : insets.bottom) }]}>
       {children}
       {isFocused && <Toast />}
     </View>

@@ -48,3 +48,12 @@ export function clampValue<Value extends number | string>(
 export function listKeys<Key extends string>(object: Record<Key, unknown>): Key[] {
   return Object.keys(object) as Key[];
 }
+
+/** Sorts equal `order` values by id, so that every device shows the same sequence. */
+export function sortByOrder<Item extends { id: string; order: number }>(
+  items: readonly Item[],
+): Item[] {
+  return [...items].sort(
+    (left, right) => left.order - right.order || compareStrings(left.id, right.id),
+  );
+}

@@ -20,14 +20,15 @@ const GROUPED_INTEGER = /^(?:[1-9]\d{0,2}([.,])(?:\d{3}\1)*|[1-9]\d?,(?:\d{2},)+
 
 /** Parses a positive number that was typed with a comma or a dot as the decimal separator. */
 export function parseDecimalInput(input: string, options: DecimalInputKind): DecimalInputResult {
-  const text = normalizeCharacters(input);
+  const text = normalizeNumberText(input);
   if (/^[-−][\d.,]+$/.test(text)) return { error: "Enter a number above 0." };
   if (!/^[\d.,]+$/.test(text) || !/\d/.test(text)) return NOT_A_NUMBER;
   const result = removeGrouping(text, options);
   return result.value === undefined ? result : checkRange(new Big(result.value), options);
 }
 
-function normalizeCharacters(input: string): string {
+/** Converts digits of other scripts to ASCII, and removes spaces and apostrophes. */
+export function normalizeNumberText(input: string): string {
   return input
     .normalize("NFKC")
     .replace(/[\s'’٬]/g, "")

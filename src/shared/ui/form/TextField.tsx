@@ -10,60 +10,76 @@ import {
 import { Field } from "./Field";
 import { TextInput, type TextInputProps } from "./TextInput";
 
-type Props<Values extends FieldValues, Output> = Omit<
-  TextInputProps,
-  "value" | "ref" | "onFocus" | "onBlur"
-> & {
-  control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
+type LabelledInputProps = Omit<TextInputProps, "onFocus" | "onBlur"> & {
   label: string;
   accessory?: ReactNode;
-  /** For a field in a `FieldRow`, which shows the message. */
-  isErrorHidden?: boolean;
+  error?: string;
+  isInvalid?: boolean;
 };
 
-/** A labelled input bound to a react-hook-form field. */
-export function TextField<Values extends FieldValues, Output>({
-  control,
-  name,
+export function LabelledInput({
   label,
   accessory,
-  isErrorHidden = false,
+  error,
+  isInvalid,
   className,
-  onChangeText,
   ...inputProps
-}: Props<Values, Output>): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
+}: LabelledInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field
       label={label}
-      error={isErrorHidden ? undefined : fieldState.error?.message}
-      isInvalid={fieldState.invalid}
+      error={error}
+      isInvalid={isInvalid}
       isFocused={isFocused}
       className={className}
     >
       <TextInput
         {...inputProps}
-        ref={ref}
         aria-label={label}
-        value={value}
-        onChangeText={(text) => {
-          onChange(text);
-          onChangeText?.(text);
-        }}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur();
-        }}
+        onBlur={() => setIsFocused(false)}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         className={clsx("px-3.5", inputProps.multiline && "max-h-40 min-h-[88px]")}
       />
       {accessory}
     </Field>
+  );
+}
+
+type TextFieldProps<Values extends FieldValues, Output> = Omit<
+  LabelledInputProps,
+  "value" | "ref" | "error" | "isInvalid"
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  /** For a field in a `FieldRow`, which shows the message. */
+  isErrorHidden?: boolean;
+};
+
+/** A `LabelledInput` bound to a react-hook-form field. */
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  isErrorHidden = false,
+  onChangeText,
+  ...inputProps
+}: TextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <LabelledInput
+      {...inputProps}
+      ref={ref}
+      value={value}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
+      error={isErrorHidden ? undefined : fieldState.error?.message}
+      isInvalid={fieldState.invalid}
+    />
   );
 }
