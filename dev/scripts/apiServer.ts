@@ -4,6 +4,12 @@ import { createInterface } from "node:readline";
 
 import { SERVER_DIRECTORY } from "./paths";
 
+/** For tests and benchmarks, which send all requests from one address and few accounts. */
+export const RAISED_RATE_LIMITS = {
+  AUTH_RATE_LIMIT_PER_MINUTE: "10000000",
+  API_RATE_LIMIT_PER_MINUTE: "10000000",
+};
+
 export type ApiServer = { process: ChildProcess; port: number; url: string };
 
 type ApiServerOptions = {

@@ -1,4 +1,4 @@
-// `npm run dev`: starts the server, the browser preview, and Expo for a phone.
+// `npm run dev`: starts the server with its local services, the browser preview, and Expo for a phone.
 
 import { type ChildProcess, spawn, type StdioOptions } from "node:child_process";
 import { randomBytes } from "node:crypto";
@@ -12,15 +12,19 @@ import { startApiServer } from "./apiServer";
 import { runCargo, runScript } from "./commands";
 import { ensureDatabase } from "./database";
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from "./paths";
+import { LOCAL_GOOGLE_CLIENT_ID } from "./testAddresses";
 import { DEMO_CREDENTIALS, ensureDemoAccount } from "../demo/demoAccount";
+import { startLocalServices } from "../localServices/startLocalServices";
 
 const API_PORT = 8080;
 const PHONE_PORT = 8081;
 const PREVIEW_PORT = 8082;
+const OIDC_PORT = 8083;
 const EXPO_START_TIMEOUT_MS = 180_000;
+const STATE_DIRECTORY = path.join(DEV_DIRECTORY, ".state");
 
 function readOrCreateJwtSecret(): string {
-  const secretPath = path.join(DEV_DIRECTORY, ".state", "jwt-secret");
+  const secretPath = path.join(STATE_DIRECTORY, "jwt-secret");
   if (!existsSync(secretPath)) {
     mkdirSync(path.dirname(secretPath), { recursive: true });
     writeFileSync(secretPath, randomBytes(32).toString("hex"), { mode: 0o600 });
@@ -77,11 +81,19 @@ runScript(async () => {
   const phoneApiUrl = `http://${lanAddress}:${API_PORT}`;
 
   runCargo(["build", "--locked"]);
+  const serviceSettings = await startLocalServices({
+    oidcPort: OIDC_PORT,
+    objectStoreDirectory: path.join(STATE_DIRECTORY, "object-store"),
+    onMailMessage: ({ recipient, subject, text }) =>
+      console.log(`[mail] To ${recipient}: ${subject}\n\n${text}`),
+  });
   const server = await startApiServer({
     settings: {
+      ...serviceSettings,
       DATABASE_URL: databaseUrl,
       JWT_SECRET: readOrCreateJwtSecret(),
       BIND_ADDRESS: `0.0.0.0:${API_PORT}`,
+      ALLOW_PLAIN_HTTP: "true",
       CORS_ALLOWED_ORIGINS: `${previewUrl},http://127.0.0.1:${PREVIEW_PORT}`,
     },
     onLogLine: (line) => console.log(`[server] ${line}`),
@@ -89,13 +101,14 @@ runScript(async () => {
   linkLifetime(server.process);
   await ensureDemoAccount(server.url);
 
+  const previewVariables = {
+    EXPO_PUBLIC_API_URL: server.url,
+    EXPO_PUBLIC_GOOGLE_ISSUER_URL: serviceSettings.GOOGLE_ISSUER_URL,
+    EXPO_PUBLIC_GOOGLE_CLIENT_ID: LOCAL_GOOGLE_CLIENT_ID,
+  };
   // Loading a Metro config empties NativeWind's cache, so both start before either bundles.
   await Promise.all([
-    startExpo(DEV_DIRECTORY, PREVIEW_PORT, { EXPO_PUBLIC_API_URL: server.url }, [
-      "ignore",
-      "ignore",
-      "inherit",
-    ]),
+    startExpo(DEV_DIRECTORY, PREVIEW_PORT, previewVariables, ["ignore", "ignore", "inherit"]),
     startExpo(
       ROOT_DIRECTORY,
       PHONE_PORT,

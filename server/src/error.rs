@@ -19,6 +19,8 @@ pub enum ApiError {
     InvalidSession,
     #[error("email and password do not match an account")]
     InvalidCredentials,
+    #[error("idToken {0}")]
+    InvalidIdToken(&'static str),
     #[error("only the author of a spot can change it")]
     NotAuthor,
     #[error("the author of a spot cannot report it")]
@@ -26,6 +28,8 @@ pub enum ApiError {
     /// Also returned for another user's resource, so that a response does not describe it.
     #[error("{0} was not found")]
     NotFound(String),
+    #[error("this feature is disabled because {0} is not set")]
+    FeatureDisabled(&'static str),
     #[error("method {0} is not allowed on this route")]
     MethodNotAllowed(Method),
     #[error("email is already registered")]
@@ -34,16 +38,24 @@ pub enum ApiError {
     StaleWrite(String),
     #[error("{0}")]
     ResyncRequired(String),
+    #[error("the export's status is not ready")]
+    ExportNotReady,
     #[error("request body exceeds {0} bytes")]
     BodyTooLarge(usize),
     #[error("{field} {reason}")]
     InvalidValue { field: String, reason: String },
     #[error("{0}")]
     LimitExceeded(String),
+    #[error("code is wrong, expired, already used or out of attempts")]
+    InvalidResetCode,
+    #[error("too many requests; see the Retry-After header")]
+    RateLimited { retry_after: Duration },
     #[error("the limit on spots created in 24 hours is reached")]
     SpotLimitReached { retry_after: Duration },
     #[error("the database is unavailable")]
     DatabaseUnavailable(#[source] sqlx::Error),
+    #[error("the issuer at GOOGLE_ISSUER_URL is unavailable")]
+    IssuerUnavailable(#[source] anyhow::Error),
     #[error("internal server error")]
     Internal(#[from] anyhow::Error),
 }
@@ -55,18 +67,24 @@ pub enum ErrorCode {
     MalformedRequest,
     InvalidSession,
     InvalidCredentials,
+    InvalidIdToken,
     NotAuthor,
     CannotReportOwnSpot,
     NotFound,
+    FeatureDisabled,
     MethodNotAllowed,
     EmailTaken,
     StaleWrite,
     ResyncRequired,
+    ExportNotReady,
     BodyTooLarge,
     InvalidValue,
     LimitExceeded,
+    InvalidResetCode,
+    RateLimited,
     SpotLimitReached,
     DatabaseUnavailable,
+    IssuerUnavailable,
     InternalError,
 }
 
@@ -92,7 +110,9 @@ impl ApiError {
 
     fn get_retry_after_seconds(&self) -> Option<u64> {
         match self {
-            Self::SpotLimitReached { retry_after } => Some(retry_after.as_secs_f64().ceil() as u64),
+            Self::RateLimited { retry_after } | Self::SpotLimitReached { retry_after } => {
+                Some(retry_after.as_secs_f64().ceil() as u64)
+            }
             _ => None,
         }
     }
@@ -103,20 +123,26 @@ impl ApiError {
             Self::MalformedRequest(_) => (Status::BAD_REQUEST, Code::MalformedRequest),
             Self::InvalidSession => (Status::UNAUTHORIZED, Code::InvalidSession),
             Self::InvalidCredentials => (Status::UNAUTHORIZED, Code::InvalidCredentials),
+            Self::InvalidIdToken(_) => (Status::UNAUTHORIZED, Code::InvalidIdToken),
             Self::NotAuthor => (Status::FORBIDDEN, Code::NotAuthor),
             Self::CannotReportOwnSpot => (Status::FORBIDDEN, Code::CannotReportOwnSpot),
             Self::NotFound(_) => (Status::NOT_FOUND, Code::NotFound),
+            Self::FeatureDisabled(_) => (Status::NOT_FOUND, Code::FeatureDisabled),
             Self::MethodNotAllowed(_) => (Status::METHOD_NOT_ALLOWED, Code::MethodNotAllowed),
             Self::EmailTaken => (Status::CONFLICT, Code::EmailTaken),
             Self::StaleWrite(_) => (Status::CONFLICT, Code::StaleWrite),
             Self::ResyncRequired(_) => (Status::CONFLICT, Code::ResyncRequired),
+            Self::ExportNotReady => (Status::CONFLICT, Code::ExportNotReady),
             Self::BodyTooLarge(_) => (Status::PAYLOAD_TOO_LARGE, Code::BodyTooLarge),
             Self::InvalidValue { .. } => (Status::UNPROCESSABLE_ENTITY, Code::InvalidValue),
             Self::LimitExceeded(_) => (Status::UNPROCESSABLE_ENTITY, Code::LimitExceeded),
+            Self::InvalidResetCode => (Status::UNPROCESSABLE_ENTITY, Code::InvalidResetCode),
+            Self::RateLimited { .. } => (Status::TOO_MANY_REQUESTS, Code::RateLimited),
             Self::SpotLimitReached { .. } => (Status::TOO_MANY_REQUESTS, Code::SpotLimitReached),
             Self::DatabaseUnavailable(_) => {
                 (Status::SERVICE_UNAVAILABLE, Code::DatabaseUnavailable)
             }
+            Self::IssuerUnavailable(_) => (Status::SERVICE_UNAVAILABLE, Code::IssuerUnavailable),
             Self::Internal(_) => (Status::INTERNAL_SERVER_ERROR, Code::InternalError),
         }
     }
@@ -136,7 +162,7 @@ impl IntoResponse for ApiError {
                 tracing::error!("{message}: {cause}");
                 None
             }
-            Self::Internal(cause) => {
+            Self::IssuerUnavailable(cause) | Self::Internal(cause) => {
                 tracing::error!("{message}: {cause:#}");
                 None
             }
@@ -159,6 +185,8 @@ impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
         if is_unavailability_error(&error) {
             Self::DatabaseUnavailable(error)
+        } else if is_deleted_user_error(&error) {
+            Self::InvalidSession
         } else {
             Self::Internal(error.into())
         }
@@ -166,8 +194,8 @@ impl From<sqlx::Error> for ApiError {
 }
 
 fn is_unavailability_error(error: &sqlx::Error) -> bool {
-    /// Connection exception, insufficient resources and operator intervention.
-    const SQLSTATE_CLASSES: [&str; 3] = ["08", "53", "57"];
+    /// Connection exception, deadlock, insufficient resources and operator intervention.
+    const SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
     match error {
         sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
         sqlx::Error::Database(error) => error
@@ -175,4 +203,12 @@ fn is_unavailability_error(error: &sqlx::Error) -> bool {
             .is_some_and(|code| SQLSTATE_CLASSES.iter().any(|class| code.starts_with(class))),
         _ => false,
     }
+}
+
+/// The account was deleted after the request's session was checked.
+fn is_deleted_user_error(error: &sqlx::Error) -> bool {
+    error
+        .as_database_error()
+        .and_then(|error| error.constraint())
+        .is_some_and(|name| name.ends_with("_user_id_fkey") || name == "spots_author_id_fkey")
 }

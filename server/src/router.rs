@@ -15,7 +15,8 @@ use crate::error::ApiError;
 use crate::extract::MAX_BODY_BYTES;
 use crate::state::AppState;
 use crate::{
-    auth, events, expenses, health, itinerary, openapi, packing, places, spots, sync, trips, users,
+    auth, events, expenses, exports, features, health, itinerary, openapi, packing, places, spots,
+    sync, trips, users,
 };
 
 /// Set on every response, so that the app can tell it from that of a captive portal or a proxy.
@@ -27,6 +28,8 @@ fn build_api_routes() -> OpenApiRouter<AppState> {
         .merge(auth::build_routes())
         .merge(events::build_routes())
         .merge(expenses::build_routes())
+        .merge(exports::build_routes())
+        .merge(features::build_routes())
         .merge(health::build_routes())
         .merge(itinerary::build_routes())
         .merge(packing::build_routes())

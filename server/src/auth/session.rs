@@ -3,10 +3,11 @@ use axum::http::request::Parts;
 use chrono::{TimeDelta, Utc};
 use headers::{Authorization, HeaderMapExt, authorization::Bearer};
 use serde::Serialize;
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::token::TokenCodec;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 use crate::users::{User, load_user};
@@ -16,7 +17,8 @@ const SESSION_LIFETIME: TimeDelta = TimeDelta::days(180);
 /// The expiry is extended at most this often, so that most requests write nothing.
 const EXTENSION_INTERVAL: TimeDelta = TimeDelta::days(1);
 
-/// The caller's session. A handler that takes one responds with 401 when there is none.
+/// The caller's session. A handler that takes one responds with 401 when there is none, and
+/// with 429 above `API_RATE_LIMIT_PER_MINUTE`.
 #[derive(Clone, Copy)]
 pub struct Session {
     pub id: Uuid,
@@ -29,17 +31,21 @@ pub struct AuthResponse {
     user: User,
 }
 
-pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<AuthResponse> {
+pub async fn create_session(
+    connection: &mut PgConnection,
+    token_codec: &TokenCodec,
+    user_id: Uuid,
+) -> ApiResult<AuthResponse> {
     let session_id = sqlx::query_scalar!(
         "INSERT INTO sessions (user_id, expires_at) VALUES ($1, $2) RETURNING id",
         user_id,
         Utc::now() + SESSION_LIFETIME,
     )
-    .fetch_one(&state.pool)
+    .fetch_one(&mut *connection)
     .await?;
     Ok(AuthResponse {
-        token: state.token_codec.encode_token(session_id)?,
-        user: load_user(&state.pool, user_id).await?,
+        token: token_codec.encode_token(session_id)?,
+        user: load_user(connection, user_id).await?,
     })
 }
 
@@ -52,7 +58,9 @@ impl FromRequestParts<AppState> for Session {
             .typed_get::<Authorization<Bearer>>()
             .and_then(|bearer| state.token_codec.decode_session_id(bearer.token()))
             .ok_or(ApiError::InvalidSession)?;
-        Self::load(&state.pool, id).await
+        let session = Self::load(&state.pool, id).await?;
+        state.rate_limits.check_user(session.user_id)?;
+        Ok(session)
     }
 }
 

@@ -1,6 +1,7 @@
 //! Spots that travellers share.
 
 mod bounding_box;
+mod contributions;
 mod daily_limit;
 mod duplicates;
 mod feedback;
@@ -19,10 +20,11 @@ use crate::extract::{Json, Path};
 use crate::state::AppState;
 use daily_limit::record_spot_creation;
 use queries::{insert_spot, load_spot, lock_own_spot, update_own_spot};
-use types::{SpotPath, SpotRequest};
+use types::{Spot, SpotPath, SpotRequest};
 
+pub use contributions::{SpotContributions, load_spot_contributions, lock_contributed_spots};
+pub use daily_limit::SPOT_CREATION_LIMIT;
 pub use search::SpotSort;
-pub use types::Spot;
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

@@ -4,6 +4,6 @@ mod pull;
 mod record;
 mod write;
 
-pub use pull::{VersionRange, build_routes};
+pub use pull::{SyncChanges, VersionRange, build_routes, load_changes};
 pub use record::{DeleteQuery, Entity, RecordKey, RecordPath};
 pub use write::SyncWrite;

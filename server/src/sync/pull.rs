@@ -9,6 +9,7 @@ use uuid::Uuid;
 
 use super::record::Entity;
 use crate::auth::Session;
+use crate::database::begin_snapshot;
 use crate::error::{ApiError, ApiResult};
 use crate::expenses::{Expense, load_changed_expenses};
 use crate::extract::{Json, Query};
@@ -61,7 +62,7 @@ struct Deletion {
 
 #[derive(Default, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct SyncChanges {
+pub struct SyncChanges {
     trips: Vec<Trip>,
     itinerary_items: Vec<ItineraryItem>,
     packing_items: Vec<PackingItem>,
@@ -91,9 +92,7 @@ async fn pull_changes(
     session: Session,
     Query(query): Query<SyncQuery>,
 ) -> ApiResult<Json<SyncPage>> {
-    let mut snapshot = pool
-        .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-        .await?;
+    let mut snapshot = begin_snapshot(&pool).await?;
     let current = sqlx::query!(
         "SELECT sync_version, epoch FROM users, sync_epoch WHERE id = $1",
         session.user_id
@@ -168,7 +167,7 @@ async fn limit_to_one_page(
     })
 }
 
-async fn load_changes(
+pub async fn load_changes(
     connection: &mut PgConnection,
     range: VersionRange,
 ) -> sqlx::Result<SyncChanges> {

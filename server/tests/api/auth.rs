@@ -12,13 +12,6 @@ async fn sign_up(app: &TestApp, overrides: Value) -> TestResponse {
         .await
 }
 
-async fn log_in(app: &TestApp, email: &str, password: &str) -> TestResponse {
-    app.server
-        .post("/auth/login")
-        .json(&json!({ "email": email, "password": password }))
-        .await
-}
-
 #[sqlx::test]
 async fn sign_up_returns_normalized_user(pool: PgPool) {
     let input = json!({ "email": " You@Example.COM ", "displayName": " Traveller ", "defaultCurrency": "thb" });
@@ -77,7 +70,9 @@ async fn sign_up_stores_an_argon2id_hash(pool: PgPool) {
 async fn log_in_ignores_case_and_spaces_in_email(pool: PgPool) {
     let app = TestApp::new(&pool);
     let user = app.create_user().await;
-    let response = log_in(&app, &format!(" {} ", user.email.to_uppercase()), PASSWORD).await;
+    let response = app
+        .log_in(&format!(" {} ", user.email.to_uppercase()), PASSWORD)
+        .await;
     response.assert_json_contains(&json!({ "user": { "id": user.id } }));
 }
 
@@ -85,7 +80,7 @@ async fn log_in_ignores_case_and_spaces_in_email(pool: PgPool) {
 async fn log_in_does_not_trim_the_password(pool: PgPool) {
     let app = TestApp::new(&pool);
     let user = app.create_user().await;
-    let response = log_in(&app, &user.email, &format!("{PASSWORD} ")).await;
+    let response = app.log_in(&user.email, &format!("{PASSWORD} ")).await;
     assert_error(&response, 401, "invalid_credentials");
 }
 
@@ -93,8 +88,8 @@ async fn log_in_does_not_trim_the_password(pool: PgPool) {
 async fn log_in_response_is_equal_for_unknown_email_and_wrong_password(pool: PgPool) {
     let app = TestApp::new(&pool);
     let user = app.create_user().await;
-    let wrong_password = log_in(&app, &user.email, "wrong").await;
-    let unknown_email = log_in(&app, "unknown@example.com", PASSWORD).await;
+    let wrong_password = app.log_in(&user.email, "wrong").await;
+    let unknown_email = app.log_in("unknown@example.com", PASSWORD).await;
     assert_eq!(unknown_email.text(), wrong_password.text());
 }
 
@@ -115,7 +110,7 @@ async fn log_out_revokes_the_token(pool: PgPool) {
 async fn log_out_keeps_other_sessions(pool: PgPool) {
     let app = TestApp::new(&pool);
     let user = app.create_user().await;
-    let second_session: Value = log_in(&app, &user.email, PASSWORD).await.json();
+    let second_session: Value = app.log_in(&user.email, PASSWORD).await.json();
     let second_token = second_session["token"].as_str().unwrap();
     app.server
         .post("/auth/logout")

@@ -81,6 +81,17 @@ async fn log_out_ends_the_stream(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn deleting_the_account_ends_the_stream(pool: PgPool) {
+    let server = start_listening_server(&pool).await;
+    let user = create_user(&pool).await;
+    let mut stream = EventStream::open(&server, &user).await;
+
+    user.delete("/me").expect_success().await;
+
+    assert_eq!(stream.receive_event().await, None);
+}
+
+#[sqlx::test]
 async fn write_by_another_user_sends_no_event(pool: PgPool) {
     let server = start_listening_server(&pool).await;
     let mut stream = EventStream::open(&server, &create_user(&pool).await).await;

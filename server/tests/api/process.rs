@@ -43,7 +43,18 @@ async fn missing_setting_stops_the_server_with_its_name(pool: PgPool) {
 
 #[sqlx::test]
 async fn invalid_setting_stops_the_server_with_its_name(pool: PgPool) {
-    for variable in ["JWT_SECRET", "BIND_ADDRESS", "DATABASE_URL"] {
+    for variable in [
+        "JWT_SECRET",
+        "BIND_ADDRESS",
+        "DATABASE_URL",
+        "TLS_KEY_PATH",
+        "GOOGLE_ISSUER_URL",
+        "SMTP_URL",
+        "MAIL_FROM",
+        "OBJECT_STORE_URL",
+        "API_RATE_LIMIT_PER_MINUTE",
+        "ALLOW_PLAIN_HTTP",
+    ] {
         let output = build_server_command(&pool)
             .env(variable, "invalid")
             .output()

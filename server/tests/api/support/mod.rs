@@ -1,15 +1,28 @@
 mod app;
 mod bodies;
+mod object_store;
+mod oidc_provider;
 mod server_process;
+mod smtp_server;
+mod user;
 
 pub use app::*;
 pub use bodies::*;
+pub use object_store::*;
+pub use oidc_provider::*;
 pub use server_process::*;
+pub use smtp_server::*;
+pub use user::*;
+
+use std::time::Duration;
 
 use axum_test::TestResponse;
 use serde_json::Value;
 use sqlx::{AssertSqlSafe, PgPool};
 use uuid::Uuid;
+
+const POLL_INTERVAL: Duration = Duration::from_millis(50);
+const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 
 #[track_caller]
 pub fn assert_error(response: &TestResponse, expected_status: u16, expected_code: &str) {
@@ -49,7 +62,24 @@ pub fn get_retry_after_seconds(response: &TestResponse) -> u64 {
 }
 
 pub async fn execute_sql(pool: &PgPool, statement: &'static str) {
-    sqlx::query(statement).execute(pool).await.unwrap();
+    sqlx::raw_sql(statement).execute(pool).await.unwrap();
+}
+
+/// `source` is a table name, optionally followed by a WHERE clause.
+pub async fn count_rows(pool: &PgPool, source: &'static str) -> i64 {
+    sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {source}")))
+        .fetch_one(pool)
+        .await
+        .unwrap()
+}
+
+pub async fn wait_until(condition: impl AsyncFn() -> bool) {
+    let polling = async {
+        while !condition().await {
+            tokio::time::sleep(POLL_INTERVAL).await;
+        }
+    };
+    tokio::time::timeout(WAIT_TIMEOUT, polling).await.unwrap();
 }
 
 /// Returns `field` of each object in the JSON array `records`.

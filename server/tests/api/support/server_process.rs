@@ -1,6 +1,9 @@
 use std::io::{BufRead, BufReader, Read};
 use std::process::{Child, ChildStdout, Command, ExitStatus, Stdio};
 
+use axum::http::{StatusCode, header};
+use openidconnect::reqwest::Client;
+use serde_json::Value;
 use sqlx::{ConnectOptions, PgPool};
 
 use super::JWT_SECRET;
@@ -51,6 +54,15 @@ impl ServerProcess {
         let line = process.wait_for_log_line("listening");
         process.address = line.trim().split_once("address=").unwrap().1.to_owned();
         process
+    }
+
+    pub async fn post_json(&self, path: &str, body: Value) -> StatusCode {
+        let client = Client::builder().no_proxy().build().unwrap();
+        let request = client
+            .post(format!("http://{}{path}", self.address))
+            .header(header::CONTENT_TYPE, "application/json")
+            .body(body.to_string());
+        request.send().await.unwrap().status()
     }
 
     pub fn wait_for_log_line(&mut self, pattern: &str) -> String {
