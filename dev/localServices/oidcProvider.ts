@@ -11,13 +11,13 @@ import {
   type TokenRequestIncomingMessage,
 } from "oauth2-mock-server";
 
+import { LOCAL_GOOGLE_CLIENT_ID } from "../scripts/testAddresses";
+
 const DEFAULT_EMAIL = "google-traveller@example.com";
 
 /** Resolves to the issuer URL. The `login_hint` authorization parameter selects the account. */
 export async function startOidcProvider(port: number): Promise<string> {
-  const issuerUrl = `http://127.0.0.1:${port}`;
   const server = new OAuth2Server();
-  server.issuer.url = issuerUrl;
   await server.issuer.keys.generate("RS256");
 
   const loginHintsByCode = new Map<string, string>();
@@ -25,7 +25,9 @@ export async function startOidcProvider(port: number): Promise<string> {
     Events.BeforeAuthorizeRedirect,
     (redirect: MutableRedirectUri, request: IncomingMessage) => {
       const code = redirect.url.searchParams.get("code");
-      const loginHint = new URL(request.url ?? "", issuerUrl).searchParams.get("login_hint");
+      const loginHint = new URL(request.url ?? "", server.issuer.url).searchParams.get(
+        "login_hint",
+      );
       if (code && loginHint) loginHintsByCode.set(code, loginHint);
     },
   );
@@ -43,5 +45,22 @@ export async function startOidcProvider(port: number): Promise<string> {
   );
 
   await server.start(port, "127.0.0.1");
-  return issuerUrl;
+  server.issuer.url = `http://127.0.0.1:${server.address().port}`;
+  return server.issuer.url;
+}
+
+/** Runs the authorization code flow without a browser, for the default account. */
+export async function requestIdToken(issuerUrl: string, nonce: string): Promise<string> {
+  const query = new URLSearchParams({ response_type: "code", redirect_uri: issuerUrl, nonce });
+  const redirect = await fetch(`${issuerUrl}/authorize?${query}`, { redirect: "manual" });
+  const code = new URL(redirect.headers.get("location")!).searchParams.get("code")!;
+  const response = await fetch(`${issuerUrl}/token`, {
+    method: "POST",
+    body: new URLSearchParams({
+      grant_type: "authorization_code",
+      client_id: LOCAL_GOOGLE_CLIENT_ID,
+      code,
+    }),
+  });
+  return (await response.json()).id_token;
 }

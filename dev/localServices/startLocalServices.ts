@@ -15,7 +15,7 @@ export async function startLocalServices({
   oidcPort,
   objectStoreDirectory,
   onMailMessage,
-}: LocalServiceOptions) {
+}: LocalServiceOptions): Promise<Record<string, string>> {
   return {
     GOOGLE_ISSUER_URL: await startOidcProvider(oidcPort),
     GOOGLE_CLIENT_IDS: LOCAL_GOOGLE_CLIENT_ID,
