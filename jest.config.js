@@ -5,8 +5,10 @@ const TRANSFORMED_PACKAGES = [
   "@shopify/flash-list",
   "d3-",
   "internmap",
+  "kdbush",
   "nativewind",
   "standard-navigation",
+  "supercluster",
 ];
 
 const common = {

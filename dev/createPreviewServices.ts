@@ -5,8 +5,10 @@ import { openExpoSqlConnection } from "@/shared/device/openExpoSqlConnection";
 import { systemClock } from "@/shared/device/systemClock";
 
 import { browserConnectivity } from "./fakes/browserConnectivity";
+import { browserLocation } from "./fakes/browserLocation";
 import { browserTokenStorage } from "./fakes/browserTokenStorage";
 import { FakeTimePicker } from "./fakes/FakeTimePicker";
+import { PreviewMapView } from "./fakes/map/PreviewMapView";
 
 export function createPreviewServices(): DeviceServices {
   return {
@@ -14,9 +16,11 @@ export function createPreviewServices(): DeviceServices {
     connectivity: browserConnectivity,
     httpClient: createHttpClient({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
     fetchStream: (url, init) => fetch(url, init),
+    location: browserLocation,
     tokenStorage: browserTokenStorage,
     openSqlConnection: openExpoSqlConnection,
     playHapticEffect: () => {},
+    MapView: PreviewMapView,
     TimePicker: FakeTimePicker,
   };
 }

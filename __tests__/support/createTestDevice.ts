@@ -2,6 +2,7 @@ import { createFakeApi } from "../../dev/fakes/createFakeApi";
 import { createFakeClock } from "../../dev/fakes/createFakeClock";
 import { createFakeConnectivity } from "../../dev/fakes/createFakeConnectivity";
 import { createFakeEventStream } from "../../dev/fakes/createFakeEventStream";
+import { createFakeLocationService } from "../../dev/fakes/createFakeLocationService";
 import { createMemoryTokenStorage } from "../../dev/fakes/createMemoryTokenStorage";
 import { openMemorySqlConnection } from "../../dev/fakes/openMemorySqlConnection";
 
@@ -15,6 +16,7 @@ export async function createTestDevice(time = "2027-01-09T09:41") {
     fakeApi: createFakeApi(clock, connectivity),
     sqlConnection: await openMemorySqlConnection(),
     eventStream: createFakeEventStream(),
+    location: createFakeLocationService(),
     tokenStorage: createMemoryTokenStorage(),
     playHapticEffect: jest.fn(),
   };

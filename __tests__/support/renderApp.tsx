@@ -6,6 +6,7 @@ import type { DeviceServices } from "@/shared/device/DeviceServices";
 import { createTestDevice, type TestDevice } from "./createTestDevice";
 import { type StoredRecords, storeSignedInAccount } from "./storeSignedInAccount";
 import { createSyncResponse } from "../../dev/fakes/createFakeApi";
+import { FakeMapView } from "../../dev/fakes/FakeMapView";
 import { FakeTimePicker } from "../../dev/fakes/FakeTimePicker";
 
 /** Runs `action`, then waits for the database and fake API work that it starts. */
@@ -23,6 +24,7 @@ export async function renderApp(device: TestDevice, overrides: Partial<DeviceSer
     httpClient: device.fakeApi.httpClient,
     fetchStream: device.eventStream.fetchStream,
     openSqlConnection: async () => device.sqlConnection,
+    MapView: FakeMapView,
     TimePicker: FakeTimePicker,
     ...overrides,
   };

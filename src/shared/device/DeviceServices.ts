@@ -1,5 +1,7 @@
 import type { AxiosInstance } from "axios";
-import type { ComponentType } from "react";
+import type { ComponentType, ReactElement } from "react";
+
+import type { MapRegion, Position } from "@/shared/utils/geo";
 
 export type Unsubscribe = () => void;
 
@@ -23,6 +25,42 @@ export type FetchStream = (
 
 export type HapticEffect = "lift" | "drop" | "selection";
 
+/** "disabled": location is switched off for the whole device. "unavailable": no fix in time. */
+export type LocationFailure = "denied" | "disabled" | "unavailable";
+
+export type LocationResult = { status: "found"; position: Position } | { status: LocationFailure };
+
+export type LocationService = {
+  /** Asks for foreground permission if necessary, then reads the position once. Never rejects. */
+  requestPosition: () => Promise<LocationResult>;
+  /** Opens the system settings page that holds the app's permissions. */
+  openSettings: () => void;
+};
+
+export type MapMarker = {
+  /** Must change whenever `element` looks different, because Android draws a marker only once. */
+  key: string;
+  position: Position;
+  title?: string;
+  accessibilityLabel: string;
+  /** Centred on `position`. */
+  element: ReactElement;
+  onPress?: () => void;
+};
+
+/** The map fills its parent. */
+export type MapViewProps = {
+  /** The map opens here, and moves here again each time this prop is a new object. */
+  targetRegion: MapRegion;
+  markers?: MapMarker[];
+  /** The height that controls cover at the top and the bottom. Attribution stays clear of it. */
+  verticalPadding?: number;
+  /** Called when the map has stopped moving. */
+  onRegionChange: (region: MapRegion) => void;
+  onLongPress: (position: Position) => void;
+  onLoadFailure: () => void;
+};
+
 export type SqlValue = string | number | null;
 
 export type SqlConnection = {
@@ -45,8 +83,10 @@ export type DeviceServices = {
   connectivity: Connectivity;
   httpClient: AxiosInstance;
   fetchStream: FetchStream;
+  location: LocationService;
   tokenStorage: TokenStorage;
   openSqlConnection: () => Promise<SqlConnection>;
   playHapticEffect: (effect: HapticEffect) => void;
+  MapView: ComponentType<MapViewProps>;
   TimePicker: ComponentType<TimePickerProps>;
 };

@@ -4,7 +4,9 @@ import { fetch as fetchStream } from "expo/fetch";
 import * as Haptics from "expo-haptics";
 import * as SecureStore from "expo-secure-store";
 
+import { createLocationService } from "./createLocationService";
 import type { DeviceServices, HapticEffect } from "./DeviceServices";
+import { NativeMapView } from "./NativeMapView";
 import { NativeTimePicker } from "./NativeTimePicker";
 import { openExpoSqlConnection } from "./openExpoSqlConnection";
 import { parseApiUrl } from "./parseApiUrl";
@@ -28,6 +30,7 @@ export function createPhoneServices(): DeviceServices {
     },
     httpClient: createHttpClient({ baseURL: apiUrl }),
     fetchStream,
+    location: createLocationService(systemClock),
     tokenStorage: {
       readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
       writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
@@ -35,6 +38,7 @@ export function createPhoneServices(): DeviceServices {
     },
     openSqlConnection: openExpoSqlConnection,
     playHapticEffect: (effect) => void HAPTIC_EFFECTS[effect](),
+    MapView: NativeMapView,
     TimePicker: NativeTimePicker,
   };
 }

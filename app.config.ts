@@ -1,0 +1,11 @@
+import type { ConfigContext, ExpoConfig } from "expo/config";
+
+/** Adds the settings that come from the environment to those in app.json. */
+export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+  return {
+    ...config,
+    plugins: [...(config.plugins ?? []), ["react-native-maps", { androidGoogleMapsApiKey }]],
+    extra: { ...config.extra, hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+  };
+}
