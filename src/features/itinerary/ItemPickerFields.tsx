@@ -10,6 +10,7 @@ import { PickerField } from "@/shared/ui/form/PickerField";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { isDateInRange } from "@/shared/utils/dates";
 import { formatDateWithWeekday, formatShortDate, formatTime } from "@/shared/utils/formatDates";
+import { createTownRegion } from "@/shared/utils/geo";
 
 import { DayPickerSheet } from "./DayPickerSheet";
 import { EMPTY_PLACE, type ItemFormOutput, type ItemFormValues } from "./itemFormSchema";
@@ -60,17 +61,20 @@ export function TimeField({ control }: Props): ReactElement {
   );
 }
 
-export function PlaceField({ control }: Props): ReactElement {
+export function PlaceField({ control, trip }: Props & { trip?: Trip }): ReactElement {
   const { value, onChange } = useController({ control, name: "place" }).field;
   const openOverlay = useOpenOverlay();
   const openDirections = useOpenDirections();
   const { placeName } = value;
+  const position =
+    value.lat !== null && value.lon !== null ? { lat: value.lat, lon: value.lon } : null;
 
   function openPlaceSearch(): void {
     openOverlay(
       <PlaceSearchSheet
         title="Place"
         initialQuery={placeName ?? ""}
+        pickerRegion={createTownRegion(position ?? trip?.destinations[0])}
         onSelectPlace={({ name, lat, lon }) =>
           onChange({ ...EMPTY_PLACE, placeName: name, lat, lon })
         }

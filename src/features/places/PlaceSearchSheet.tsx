@@ -1,21 +1,31 @@
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 
 import { ListCard } from "@/shared/ui/Card";
 import { SearchInput } from "@/shared/ui/form/SearchInput";
 import { ListRow } from "@/shared/ui/ListRow";
 import { useCurrentOverlay } from "@/shared/ui/overlay/OverlayContext";
 import { Sheet } from "@/shared/ui/overlay/Sheet";
+import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { ScrollBody } from "@/shared/ui/ScrollBody";
+import { SectionLabel } from "@/shared/ui/SectionLabel";
+import type { MapRegion, Position } from "@/shared/utils/geo";
 import { cleanText } from "@/shared/utils/text";
 
+import { getCountryName } from "./placeNames";
+import { PlacePickerSheet } from "./PlacePickerSheet";
 import { PlaceResults } from "./PlaceResults";
 import { usePlaceSearch } from "./usePlaceSearch";
 
-export type SelectedPlace = { name: string; lat: number; lon: number; countryCode: string | null };
+export type SelectedPlace = Position & { name: string; countryCode: string | null };
 
 type Props = {
   title: string;
   initialQuery?: string;
+  /** When given, "Pick on the map" is offered, and its map opens here. */
+  pickerRegion?: MapRegion;
+  /** Offered before anything is typed, and when search fails. */
+  destinations?: SelectedPlace[];
   onSelectPlace: (place: SelectedPlace) => void;
   /** When given, the typed text can be used as a name without a position. */
   onSelectName?: (name: string) => void;
@@ -24,14 +34,34 @@ type Props = {
 export function PlaceSearchSheet({
   title,
   initialQuery = "",
+  pickerRegion,
+  destinations = [],
   onSelectPlace,
   onSelectName,
 }: Props): ReactElement {
   const { close } = useCurrentOverlay();
+  const openOverlay = useOpenOverlay();
   const [text, setText] = useState(initialQuery);
   const query = cleanText(text);
   const search = usePlaceSearch(query);
   const isValidName = search.status !== "idle" && search.status !== "tooLong";
+  const canUseName = onSelectName !== undefined && isValidName;
+  const hasDestinations = destinations.length > 0;
+
+  function selectPlace({ name, lat, lon, countryCode }: SelectedPlace): void {
+    close();
+    onSelectPlace({ name, lat, lon, countryCode });
+  }
+
+  function openPicker(initialRegion: MapRegion): void {
+    openOverlay(
+      <PlacePickerSheet
+        initialName={query}
+        initialRegion={initialRegion}
+        onSelect={(name, position) => selectPlace({ name, ...position, countryCode: null })}
+      />,
+    );
+  }
 
   return (
     <Sheet title={title} isFullHeight>
@@ -44,28 +74,62 @@ export function PlaceSearchSheet({
         className="mx-gutter mb-3"
       />
       <ScrollBody>
-        {onSelectName && isValidName && (
+        {(canUseName || pickerRegion) && (
           <ListCard>
-            <ListRow
-              icon="create-outline"
-              color="accent"
-              title={`Use “${query}”`}
-              subtitle="For a hostel, a street or a café"
-              onPress={() => {
-                close();
-                onSelectName(query);
-              }}
-            />
+            {canUseName && (
+              <ListRow
+                icon="create-outline"
+                color="accent"
+                title={`Use “${query}”`}
+                subtitle="For a hostel, a street or a café"
+                onPress={() => {
+                  close();
+                  onSelectName(query);
+                }}
+              />
+            )}
+            {pickerRegion && (
+              <ListRow
+                icon="map-outline"
+                color="accent"
+                title="Pick on the map"
+                accessory="chevron"
+                onPress={() => openPicker(pickerRegion)}
+              />
+            )}
           </ListCard>
         )}
-        <PlaceResults
-          search={search}
-          onSelect={({ name, lat, lon, countryCode }) => {
-            close();
-            onSelectPlace({ name, lat, lon, countryCode });
-          }}
-        />
+        {!(hasDestinations && search.status === "idle") && (
+          <PlaceResults search={search} onSelect={selectPlace} />
+        )}
+        {hasDestinations && (search.status === "idle" || search.status === "error") && (
+          <DestinationList destinations={destinations} onSelect={selectPlace} />
+        )}
       </ScrollBody>
     </Sheet>
+  );
+}
+
+type DestinationListProps = {
+  destinations: SelectedPlace[];
+  onSelect: (place: SelectedPlace) => void;
+};
+
+function DestinationList({ destinations, onSelect }: DestinationListProps): ReactElement {
+  return (
+    <View>
+      <SectionLabel title="On your trip" />
+      <ListCard>
+        {destinations.map((destination, index) => (
+          <ListRow
+            key={index}
+            icon="trail-sign-outline"
+            title={destination.name}
+            subtitle={getCountryName(destination.countryCode)}
+            onPress={() => onSelect(destination)}
+          />
+        ))}
+      </ListCard>
+    </View>
   );
 }

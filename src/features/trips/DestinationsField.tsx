@@ -20,6 +20,7 @@ import {
 } from "@/shared/ui/ReorderableList";
 import { Text } from "@/shared/ui/Text";
 import { moveElement } from "@/shared/utils/collections";
+import { createTownRegion } from "@/shared/utils/geo";
 
 import { DestinationLabel } from "./DestinationLabel";
 import { MAX_DESTINATION_COUNT } from "./tripFormSchema";
@@ -119,7 +120,11 @@ export function DestinationsField({ destinations, palette, onChange }: Props): R
           label="Add destination"
           onPress={() =>
             openOverlay(
-              <PlaceSearchSheet title="Add destination" onSelectPlace={appendDestination} />,
+              <PlaceSearchSheet
+                title="Add destination"
+                pickerRegion={createTownRegion(destinations.at(-1))}
+                onSelectPlace={appendDestination}
+              />,
             )
           }
           className="mx-1.5 my-0.5 self-start"
