@@ -58,14 +58,16 @@ function PlatformMap({
   const [map, setMap] = useState<MapView | null>(null);
   const [isReady, setIsReady] = useState(false);
   const [hasDrawnTiles, setHasDrawnTiles] = useState(false);
+  const [lastRegion, setLastRegion] = useState<Region | null>(null);
   // Apple Maps never calls `onMapLoaded`.
   const isLoaded = Platform.OS === "android" ? hasDrawnTiles : isReady;
 
+  // Each move restarts the timeout, because Android reports no load while the map keeps moving.
   useEffect(() => {
     if (isLoaded) return;
     const timeout = setTimeout(onLoadFailure, MAP_LOAD_TIMEOUT_MS);
     return () => clearTimeout(timeout);
-  }, [isLoaded, onLoadFailure]);
+  }, [isLoaded, lastRegion, onLoadFailure]);
 
   useEffect(() => {
     // Android ignores a move that is requested before the map is ready.
@@ -87,7 +89,10 @@ function PlatformMap({
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
       onMapLoaded={() => setHasDrawnTiles(true)}
-      onRegionChangeComplete={(region) => onRegionChange(toMapRegion(region))}
+      onRegionChangeComplete={(region) => {
+        setLastRegion(region);
+        onRegionChange(toMapRegion(region));
+      }}
       onLongPress={({ nativeEvent }) => onLongPress(toPosition(nativeEvent.coordinate))}
     >
       {markers.map((marker) => (
