@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { DashboardScreen } from "@/features/dashboard/DashboardScreen";
 import { SettingsScreen } from "@/features/settings/SettingsScreen";
+import { SpotsScreen } from "@/features/spots/SpotsScreen";
 
 import { TabBar } from "./TabBar";
 
@@ -10,6 +11,7 @@ export const HomeTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Trips: DashboardScreen,
+    Spots: SpotsScreen,
     Settings: SettingsScreen,
   },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
 
+import { createPlaceRegion } from "@/features/places/createPlaceRegion";
 import { PlaceSearchSheet } from "@/features/places/PlaceSearchSheet";
 import { useOpenDirections } from "@/features/places/useOpenDirections";
 import { useRuntime } from "@/shared/RuntimeContext";
@@ -10,7 +11,7 @@ import { PickerField } from "@/shared/ui/form/PickerField";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { isDateInRange } from "@/shared/utils/dates";
 import { formatDateWithWeekday, formatShortDate, formatTime } from "@/shared/utils/formatDates";
-import { createTownRegion } from "@/shared/utils/geo";
+import { createRegion, MAP_SPANS } from "@/shared/utils/geo";
 
 import { DayPickerSheet } from "./DayPickerSheet";
 import { EMPTY_PLACE, type ItemFormOutput, type ItemFormValues } from "./itemFormSchema";
@@ -74,7 +75,11 @@ export function PlaceField({ control, trip }: Props & { trip?: Trip }): ReactEle
       <PlaceSearchSheet
         title="Place"
         initialQuery={placeName ?? ""}
-        pickerRegion={createTownRegion(position ?? trip?.destinations[0])}
+        pickerRegion={
+          position
+            ? createRegion(position, MAP_SPANS.neighbourhood)
+            : createPlaceRegion(trip?.destinations[0])
+        }
         onSelectPlace={({ name, lat, lon }) =>
           onChange({ ...EMPTY_PLACE, placeName: name, lat, lon })
         }

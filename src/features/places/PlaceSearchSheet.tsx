@@ -15,6 +15,7 @@ import { cleanText } from "@/shared/utils/text";
 import { getCountryName } from "./placeNames";
 import { PlacePickerSheet } from "./PlacePickerSheet";
 import { PlaceResults } from "./PlaceResults";
+import { PositionPickerSheet } from "./PositionPickerSheet";
 import { usePlaceSearch } from "./usePlaceSearch";
 
 export type SelectedPlace = Position & { name: string; countryCode: string | null };
@@ -29,6 +30,8 @@ type Props = {
   onSelectPlace: (place: SelectedPlace) => void;
   /** When given, the typed text can be used as a name without a position. */
   onSelectName?: (name: string) => void;
+  /** When given, a point picked on the map needs no name, and is passed here. */
+  onSelectPosition?: (position: Position) => void;
 };
 
 export function PlaceSearchSheet({
@@ -38,6 +41,7 @@ export function PlaceSearchSheet({
   destinations = [],
   onSelectPlace,
   onSelectName,
+  onSelectPosition,
 }: Props): ReactElement {
   const { close } = useCurrentOverlay();
   const openOverlay = useOpenOverlay();
@@ -55,11 +59,21 @@ export function PlaceSearchSheet({
 
   function openPicker(initialRegion: MapRegion): void {
     openOverlay(
-      <PlacePickerSheet
-        initialName={query}
-        initialRegion={initialRegion}
-        onSelect={(name, position) => selectPlace({ name, ...position, countryCode: null })}
-      />,
+      onSelectPosition ? (
+        <PositionPickerSheet
+          initialRegion={initialRegion}
+          onSelect={(position) => {
+            close();
+            onSelectPosition(position);
+          }}
+        />
+      ) : (
+        <PlacePickerSheet
+          initialName={query}
+          initialRegion={initialRegion}
+          onSelect={(name, position) => selectPlace({ name, ...position, countryCode: null })}
+        />
+      ),
     );
   }
 

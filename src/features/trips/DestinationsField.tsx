@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { createPlaceRegion } from "@/features/places/createPlaceRegion";
 import { PlaceSearchSheet, type SelectedPlace } from "@/features/places/PlaceSearchSheet";
 import type { Destination } from "@/shared/api/types";
 import type { CoverPalette } from "@/shared/theme/colors";
@@ -20,7 +21,6 @@ import {
 } from "@/shared/ui/ReorderableList";
 import { Text } from "@/shared/ui/Text";
 import { moveElement } from "@/shared/utils/collections";
-import { createTownRegion } from "@/shared/utils/geo";
 
 import { DestinationLabel } from "./DestinationLabel";
 import { MAX_DESTINATION_COUNT } from "./tripFormSchema";
@@ -122,7 +122,7 @@ export function DestinationsField({ destinations, palette, onChange }: Props): R
             openOverlay(
               <PlaceSearchSheet
                 title="Add destination"
-                pickerRegion={createTownRegion(destinations.at(-1))}
+                pickerRegion={createPlaceRegion(destinations.at(-1))}
                 onSelectPlace={appendDestination}
               />,
             )

@@ -11,6 +11,8 @@ export class ApiError extends Error {
     readonly status: number | null,
     message: string,
     readonly fields: Record<string, string> = {},
+    /** From the response's `Retry-After` header. */
+    readonly retryAfterSeconds: number | null = null,
   ) {
     super(message);
   }

@@ -44,7 +44,8 @@ export function createApiClient(
       }
       if (status >= 400) {
         const { code, message, fields } = data as ApiSchemas["ErrorBody"];
-        throw new ApiError(code, status, message, fields);
+        const retryAfterSeconds = Number(headers["retry-after"]) || null;
+        throw new ApiError(code, status, message, fields, retryAfterSeconds);
       }
       return data as Body;
     },

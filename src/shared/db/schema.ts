@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import type { ApiSchemas, Destination, User } from "@/shared/api/types";
+import type { ApiSchemas, Destination, Spot, SpotCategory, User } from "@/shared/api/types";
 
 type Entity = ApiSchemas["Entity"];
 
@@ -105,6 +105,16 @@ export const rejectedChanges = sqliteTable("rejected_changes", {
   recordId: text().primaryKey(),
   entity: text().$type<Entity>().notNull(),
   payload: text({ mode: "json" }).$type<ChangePayload>().notNull(),
+});
+
+/** The spots last received from the server, for offline use. This table is not synced. */
+export const cachedSpots = sqliteTable("cached_spots", {
+  id: text().primaryKey(),
+  category: text().$type<SpotCategory>().notNull(),
+  lat: real().notNull(),
+  lon: real().notNull(),
+  spot: text({ mode: "json" }).$type<Spot>().notNull(),
+  cachedAtMs: integer().notNull(),
 });
 
 /** Has one row while a user is signed in, and none otherwise. */

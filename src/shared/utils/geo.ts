@@ -22,11 +22,6 @@ export function createRegion({ lat, lon }: Position, lonSpan: number): MapRegion
   return { lat, lon, lonSpan, latSpan: lonSpan * Math.cos((lat * Math.PI) / 180) };
 }
 
-/** Returns the town around `position`, or the whole world without one. */
-export function createTownRegion(position: Position | undefined): MapRegion {
-  return position ? createRegion(position, MAP_SPANS.town) : WORLD_REGION;
-}
-
 /** Returns the equivalent longitude from -180 to 180. */
 export function wrapLongitude(lon: number): number {
   return Math.abs(lon) <= 180 ? lon : lon - 360 * Math.round(lon / 360);

@@ -1,0 +1,101 @@
+import { clsx } from "clsx";
+import type { ReactElement } from "react";
+import { ActivityIndicator, Pressable, View } from "react-native";
+
+import { type ColorName, useShadowStyle, useThemeColors } from "@/shared/theme/colors";
+import { Icon, type IconName } from "@/shared/ui/Icon";
+import { Text } from "@/shared/ui/Text";
+
+/** Controls that float over the map must leave most of it visible. */
+const MAX_CONTROL_FONT_SCALE = 1.3;
+
+type SearchButtonProps = { placeName: string | undefined; onPress: () => void };
+
+/** Looks like a search box, and opens place search. */
+export function SearchButton({ placeName, onPress }: SearchButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={placeName ? `Search places: ${placeName}` : "Search places"}
+      onPress={() => onPress()}
+      className="mx-gutter min-h-control flex-row items-center gap-2.5 rounded-full border border-border-strong bg-surface px-4 active:bg-surface-muted"
+    >
+      <Icon name="search" color="textMuted" />
+      <Text
+        variant="input"
+        color={placeName ? "text" : "textMuted"}
+        numberOfLines={1}
+        className="flex-1"
+      >
+        {placeName ?? "Search places"}
+      </Text>
+    </Pressable>
+  );
+}
+
+type MapButtonProps = {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isPrimary?: boolean;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+};
+
+/** A button that is opaque even when disabled, and narrow enough for three in a row. */
+export function MapButton({
+  label,
+  icon,
+  onPress,
+  isPrimary = false,
+  isDisabled = false,
+  isLoading = false,
+}: MapButtonProps): ReactElement {
+  const colors = useThemeColors();
+  const color: ColorName = isPrimary ? "onPrimary" : "text";
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={useShadowStyle()}
+      className={clsx(
+        "min-h-12 grow justify-center rounded-full border px-2.5",
+        isPrimary
+          ? "border-primary bg-primary active:opacity-80"
+          : "bg-surface active:bg-surface-muted",
+        !isPrimary && (isDisabled ? "border-border" : "border-border-strong"),
+      )}
+    >
+      <View
+        className={clsx("flex-row items-center justify-center gap-1.5", isDisabled && "opacity-40")}
+      >
+        {isLoading ? (
+          <ActivityIndicator color={colors[color]} aria-hidden />
+        ) : (
+          <Icon name={icon} color={color} />
+        )}
+        <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+/** A short status line that stays legible over the map. */
+export function MapCaption({ text }: { text: string }): ReactElement {
+  return (
+    <View className="shrink rounded-full border border-border bg-surface px-3 py-1">
+      <Text
+        variant="captionStrong"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactElement, useMemo } from "react";
+import { RefreshControl, View } from "react-native";
+
+import type { Spot } from "@/shared/api/types";
+import { useThemeColors } from "@/shared/theme/colors";
+import { EmptyState } from "@/shared/ui/EmptyState";
+import { FLOATING_AREA_CLEARANCE } from "@/shared/ui/FloatingArea";
+import { SectionLabel } from "@/shared/ui/SectionLabel";
+import { SkeletonRows } from "@/shared/ui/SkeletonRows";
+import { calculateDistanceMetres, type Position } from "@/shared/utils/geo";
+
+import type { EmptyAreaDescription } from "./describeEmptyArea";
+import { SpotRow } from "./SpotRow";
+import type { SpotsState } from "./useSpots";
+
+type Props = {
+  spotsState: SpotsState;
+  center: Position;
+  emptyArea: EmptyAreaDescription;
+  onOpenSpot: (spot: Spot) => void;
+};
+
+/** The spots sorted by distance from `center`. */
+export function SpotList({ spotsState, center, emptyArea, onOpenSpot }: Props): ReactElement {
+  const { spots, isLoading, error, refresh } = spotsState;
+  const colors = useThemeColors();
+  const manualRefresh = useMutation({ mutationFn: refresh });
+  const rows = useMemo(
+    () =>
+      spots
+        .map((spot) => ({ spot, distanceMetres: calculateDistanceMetres(center, spot) }))
+        .sort((left, right) => left.distanceMetres - right.distanceMetres),
+    [spots, center],
+  );
+
+  function renderEmptyList(): ReactElement | null {
+    if (isLoading) return <SkeletonRows label="Loading spots" />;
+    return error ? null : <EmptyState {...emptyArea} />;
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ spot }) => spot.id}
+      renderItem={({ item: row, index }) => (
+        <SpotRow
+          {...row}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+          onPress={() => onOpenSpot(row.spot)}
+        />
+      )}
+      ListHeaderComponent={
+        <View>{(rows.length > 0 || isLoading) && <SectionLabel title="Nearest first" />}</View>
+      }
+      ListEmptyComponent={renderEmptyList()}
+      refreshControl={
+        <RefreshControl
+          refreshing={manualRefresh.isPending}
+          onRefresh={() => manualRefresh.mutate()}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: FLOATING_AREA_CLEARANCE }}
+    />
+  );
+}

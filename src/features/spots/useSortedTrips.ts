@@ -1,0 +1,20 @@
+import { groupTrips } from "@/features/dashboard/groupTrips";
+import type { Trip } from "@/shared/sync/entities";
+import { useTrips } from "@/shared/sync/hooks";
+import { useToday } from "@/shared/utils/useClock";
+
+type SortedTrips = {
+  /** In the Dashboard's order. */
+  trips: Trip[];
+  /** The ongoing trip, or else the nearest upcoming one. */
+  currentTrip: Trip | undefined;
+};
+
+/** Returns undefined until SQLite has answered. */
+export function useSortedTrips(): SortedTrips | undefined {
+  const trips = useTrips();
+  const today = useToday();
+  if (!trips) return undefined;
+  const { ongoing, upcoming, past } = groupTrips(trips, today);
+  return { trips: [...ongoing, ...upcoming, ...past], currentTrip: ongoing[0] ?? upcoming[0] };
+}
