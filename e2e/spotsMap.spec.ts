@@ -1,11 +1,15 @@
+import { randomUUID } from "node:crypto";
+
 import { blockServer, getButton, pressButton, signIn } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import {
   createTestArea,
   dragMap,
+  fillSpotForm,
   moveMapToPlace,
   openSpotsAt,
   openSpotsTab,
+  simulateMapFailure,
   uploadSpot,
 } from "./support/spots";
 import { uploadDemoSpots } from "../dev/demo/demoSpots";
@@ -71,6 +75,25 @@ test("a map across the antimeridian shows the spots on both sides", async ({ pag
     /West/,
     /East/,
   ]);
+});
+
+test("a spot is added through place search after the map fails to load", async ({
+  page,
+  account,
+}) => {
+  // Unlike the names that earlier runs left in this town, so there is no duplicate warning.
+  const name = randomUUID();
+  await openSpotsAt(page, account, createTestArea());
+  await simulateMapFailure(page);
+  await pressButton(page, "Add");
+  await fillSpotForm(page, name);
+  await pressButton(page, "Search");
+  await page.getByRole("searchbox").fill("reykjavik");
+  await getButton(page, /^Reykjav.k,/)
+    .first()
+    .click();
+  await pressButton(page, "Save");
+  await expect(page.getByText(`Shared “${name}”`)).toBeVisible();
 });
 
 test("a destination is picked on the map when place search fails", async ({ page, account }) => {

@@ -13,6 +13,7 @@ import {
   openSpotsAt,
   openSpotsTab,
   reportFromNewAccounts,
+  simulateMapFailure,
   uploadSpot,
 } from "../support/spots";
 
@@ -46,6 +47,9 @@ test.describe("with the demo data", () => {
     await expect(getButton(page, /^Khao soi/)).toBeVisible();
     await context.setOffline(true);
     await captureScreen(page, "spots-near-me-offline");
+
+    await simulateMapFailure(page);
+    await captureScreen(page, "spots-map-failed");
   });
 
   test("Spot list and detail", async ({ page, context }) => {
@@ -146,9 +150,11 @@ test("Pick on the map", async ({ page, account }) => {
   await signIn(page, account);
   await pressButton(page, "New trip");
   await pressButton(page, "Add destination");
-  await page.getByRole("searchbox").fill("Our secret beach");
+  await page.getByRole("searchbox").fill("Hammockville");
   await expect(page.getByText("No places found")).toBeVisible();
   await captureScreen(page, "spots-pick-offer");
   await pressButton(page, "Pick on the map");
   await captureScreen(page, "spots-pick-place");
+  await simulateMapFailure(page);
+  await captureScreen(page, "spots-pick-failed");
 });

@@ -52,6 +52,10 @@ export async function longPressMap(page: Page) {
   await getMap(page).click({ position: { x: 110, y: 300 }, delay: 900 });
 }
 
+export async function simulateMapFailure(page: Page) {
+  await getMap(page).dispatchEvent("loadfailure");
+}
+
 export async function dragMap(page: Page, offsetX: number) {
   await getMap(page).hover({ position: { x: 20, y: 200 } });
   const { x, y } = (await getMap(page).boundingBox())!;

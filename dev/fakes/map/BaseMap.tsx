@@ -4,9 +4,7 @@ import type { ReactElement } from "react";
 
 import { WATER_COLOR } from "@/shared/device/useGoogleMapStyle";
 import { useThemeColors } from "@/shared/theme/colors";
-import { TEXT_STYLES } from "@/shared/theme/typography";
 import { type Bounds, selectOutlines } from "@/shared/ui/cover/outlines";
-import { formatDistance } from "@/shared/utils/formatGeo";
 import type { Position } from "@/shared/utils/geo";
 
 import { type Camera, createProjection, getVisibleRegion, type Point, type Size } from "./camera";
@@ -14,7 +12,9 @@ import { calculateScale, type MapScale, roundDownToStep } from "./mapScale";
 
 /** The outlines are accurate to a few kilometres, so a closer view would put towns in the sea. */
 export const MIN_OUTLINE_LON_SPAN = 0.6;
-const RING_NUMBERS = [1, 2, 3, 4, 5];
+const RING_NUMBERS = [5, 4, 3, 2, 1];
+/** Omits Antarctica, which the projection would stretch over a third of the world view. */
+const MIN_OUTLINE_LATITUDE = -60;
 const CLIP_MARGIN = 8;
 
 type Props = { camera: Camera; size: Size; ringCenter: Position };
@@ -35,9 +35,13 @@ export function BaseMap({ camera, size, ringCenter }: Props): ReactElement {
     <svg {...size} aria-hidden style={{ position: "absolute", background: colors.background }}>
       {hasOutlines ? (
         <>
-          <rect {...size} fill={WATER_COLOR} opacity={0.24} />
+          <rect {...size} fill={WATER_COLOR} opacity={0.36} />
           <path
-            d={createPath(selectOutlines(bounds)) ?? ""}
+            d={
+              createPath(
+                selectOutlines({ ...bounds, south: Math.max(bounds.south, MIN_OUTLINE_LATITUDE) }),
+              ) ?? ""
+            }
             fill={colors.surfaceMuted}
             stroke={colors.borderStrong}
             strokeWidth={0.6}
@@ -46,7 +50,7 @@ export function BaseMap({ camera, size, ringCenter }: Props): ReactElement {
         </>
       ) : (
         <>
-          <rect {...size} fill={colors.surfaceMuted} opacity={0.6} />
+          <rect {...size} fill={colors.surfaceMuted} />
           <DistanceRings
             center={projection([ringCenter.lon, ringCenter.lat])!}
             scale={calculateScale(camera, size)}
@@ -61,34 +65,23 @@ export function BaseMap({ camera, size, ringCenter }: Props): ReactElement {
   );
 }
 
+/** The rings are one scale bar apart. */
 function DistanceRings({ center, scale }: { center: Point; scale: MapScale }): ReactElement {
   const colors = useThemeColors();
-  const { fontFamily, fontSize } = TEXT_STYLES.label;
   return (
-    <g transform={`translate(${center.join(" ")})`}>
+    <g transform={`translate(${center.join(" ")})`} stroke={colors.accent} strokeWidth={1.3}>
       {RING_NUMBERS.map((ringNumber) => (
-        <g key={ringNumber}>
-          <circle
-            r={ringNumber * scale.pixels}
-            fill={colors.accent}
-            fillOpacity={0.022}
-            stroke={colors.accent}
-            strokeOpacity={0.4}
-            strokeDasharray="1 5"
-            strokeLinecap="round"
-            strokeWidth={1.3}
-          />
-          <text
-            y={ringNumber * scale.pixels - 6}
-            textAnchor="middle"
-            fill={colors.borderStrong}
-            style={{ fontFamily, fontSize }}
-          >
-            {formatDistance(ringNumber * scale.metres)}
-          </text>
-        </g>
+        <circle
+          key={ringNumber}
+          r={ringNumber * scale.pixels}
+          fill={colors.surface}
+          fillOpacity={0.24}
+          strokeOpacity={0.55}
+          strokeDasharray="1 5"
+          strokeLinecap="round"
+        />
       ))}
-      <path d="M-6 0H6M0 -6V6" stroke={colors.accent} strokeWidth={1.3} />
+      <path d="M-6 0H6M0 -6V6" />
     </g>
   );
 }
@@ -97,9 +90,9 @@ function getVisibleBounds(camera: Camera, size: Size): Bounds {
   const { lat, lon, latSpan, lonSpan } = getVisibleRegion(camera, size);
   return {
     west: lon - lonSpan / 2,
-    south: Math.max(lat - latSpan / 2, -85),
+    south: Math.max(lat - latSpan / 2, -89.9),
     east: lon + lonSpan / 2,
-    north: Math.min(lat + latSpan / 2, 85),
+    north: Math.min(lat + latSpan / 2, 89.9),
   };
 }
 

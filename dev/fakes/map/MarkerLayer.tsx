@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { MapMarker } from "@/shared/device/DeviceServices";
 import { Text } from "@/shared/ui/Text";
@@ -7,10 +7,16 @@ import { Text } from "@/shared/ui/Text";
 import { type Camera, createProjection, type Size } from "./camera";
 import { FakeMarker } from "../FakeMarker";
 
-const TITLE_WIDTH = 104;
-const TITLE_HEIGHT = 32;
-const MARKER_RADIUS = 20;
+const MARKER_RADIUS = 17;
+const TITLE_OFFSET = 22;
+const TITLE_SIZE = { width: 100, height: 32 };
+/** A marker this close to the top or the bottom gets no title, which the controls would cover. */
+const TITLE_MARGINS = { top: 170, bottom: 120 };
+const TITLE_SIDES = ["below", "above"] as const;
 
+type TitleSide = (typeof TITLE_SIDES)[number];
+/** `x` and `y` are its centre. */
+type Box = Size & { x: number; y: number };
 type ProjectedMarker = { marker: MapMarker; x: number; y: number };
 type Props = { markers: MapMarker[]; camera: Camera; size: Size };
 
@@ -23,46 +29,80 @@ export function MarkerLayer({ markers, camera, size }: Props): ReactElement[] {
       return { marker, x, y };
     })
     .filter(({ x, y }) => x >= 0 && x <= size.width && y >= 0 && y <= size.height);
-  const titledMarkers = selectTitledMarkers(visibleMarkers, size);
+  const titleSides = layOutTitles(visibleMarkers, size);
 
-  return visibleMarkers.map((entry) => (
-    <View
-      key={entry.marker.key}
-      style={{ left: entry.x, top: entry.y }}
-      className="absolute h-0 w-0 items-center justify-center"
-    >
-      <FakeMarker marker={entry.marker} />
-      {titledMarkers.includes(entry) && (
-        <Text
-          aria-hidden
-          variant="captionStrong"
-          numberOfLines={2}
-          style={{ top: MARKER_RADIUS, minWidth: TITLE_WIDTH, pointerEvents: "none" }}
-          className="absolute text-center"
-        >
-          {entry.marker.title}
-        </Text>
-      )}
-    </View>
-  ));
+  return visibleMarkers.map((entry) => {
+    const side = titleSides.get(entry);
+    return (
+      <View
+        key={entry.marker.key}
+        style={{ left: entry.x, top: entry.y }}
+        className="absolute h-0 w-0 items-center justify-center"
+      >
+        <FakeMarker marker={entry.marker} />
+        {side && (
+          <Text
+            aria-hidden
+            variant="captionStrong"
+            numberOfLines={2}
+            style={[styles.title, styles[side]]}
+          >
+            {entry.marker.title}
+          </Text>
+        )}
+      </View>
+    );
+  });
 }
 
-/** Returns the markers whose title fits on the map without covering a marker or another title. */
-function selectTitledMarkers(entries: ProjectedMarker[], { width }: Size): ProjectedMarker[] {
-  const titledEntries: ProjectedMarker[] = [];
+/** Puts each title below or else above its marker. A title that would cover anything is omitted. */
+function layOutTitles(entries: ProjectedMarker[], size: Size): Map<ProjectedMarker, TitleSide> {
+  const sides = new Map<ProjectedMarker, TitleSide>();
+  const occupiedBoxes: Box[] = entries.map(({ x, y }) => ({
+    x,
+    y,
+    width: 2 * MARKER_RADIUS,
+    height: 2 * MARKER_RADIUS,
+  }));
   for (const entry of entries) {
-    const { marker, x, y } = entry;
-    const isClipped = x < TITLE_WIDTH / 2 || x > width - TITLE_WIDTH / 2;
-    const coversMarker = entries.some(
-      (other) =>
-        Math.abs(other.x - x) < TITLE_WIDTH / 2 + MARKER_RADIUS &&
-        other.y > y &&
-        other.y < y + TITLE_HEIGHT + 2 * MARKER_RADIUS,
+    if (!entry.marker.title || isNearEdge(entry, size)) continue;
+    const side = TITLE_SIDES.find((candidate) =>
+      occupiedBoxes.every((box) => !hasOverlap(box, getTitleBox(entry, candidate))),
     );
-    const coversTitle = titledEntries.some(
-      (other) => Math.abs(other.x - x) < TITLE_WIDTH && Math.abs(other.y - y) < TITLE_HEIGHT,
-    );
-    if (marker.title && !isClipped && !coversMarker && !coversTitle) titledEntries.push(entry);
+    if (!side) continue;
+    sides.set(entry, side);
+    occupiedBoxes.push(getTitleBox(entry, side));
   }
-  return titledEntries;
+  return sides;
 }
+
+function isNearEdge({ x, y }: ProjectedMarker, { width, height }: Size): boolean {
+  return (
+    Math.min(x, width - x) < TITLE_SIZE.width / 2 ||
+    y < TITLE_MARGINS.top ||
+    y > height - TITLE_MARGINS.bottom
+  );
+}
+
+function getTitleBox({ x, y }: ProjectedMarker, side: TitleSide): Box {
+  const offset = TITLE_OFFSET + TITLE_SIZE.height / 2;
+  return { x, y: side === "below" ? y + offset : y - offset, ...TITLE_SIZE };
+}
+
+function hasOverlap(left: Box, right: Box): boolean {
+  return (
+    Math.abs(left.x - right.x) < (left.width + right.width) / 2 &&
+    Math.abs(left.y - right.y) < (left.height + right.height) / 2
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    position: "absolute",
+    minWidth: TITLE_SIZE.width,
+    textAlign: "center",
+    pointerEvents: "none",
+  },
+  below: { top: TITLE_OFFSET },
+  above: { bottom: TITLE_OFFSET },
+});

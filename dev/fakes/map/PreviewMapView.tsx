@@ -54,6 +54,7 @@ function InteractiveMap({
   verticalPadding = 0,
   onRegionChange,
   onLongPress,
+  onLoadFailure,
   size,
 }: MapViewProps & { size: Size }): ReactElement {
   const surfaceRef = useRef<HTMLDivElement>(null);
@@ -84,6 +85,13 @@ function InteractiveMap({
       }),
     [handleMove, handleLongPress],
   );
+
+  // This map has nothing to load, so a test dispatches "loadfailure" on it to simulate a failure.
+  useEffect(() => {
+    const controller = new AbortController();
+    surfaceRef.current!.addEventListener("loadfailure", () => onLoadFailure(), controller);
+    return () => controller.abort();
+  }, [onLoadFailure]);
 
   return (
     <div ref={surfaceRef} role="group" aria-label="Map" style={SURFACE_STYLE}>

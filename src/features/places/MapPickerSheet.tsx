@@ -15,6 +15,7 @@ import type { MapRegion, Position } from "@/shared/utils/geo";
 import { useMapRegion } from "@/shared/utils/useMapRegion";
 
 const PIN_SIZE = 44;
+const MAX_PRECISE_LON_SPAN = 0.2;
 
 type Props = {
   initialRegion: MapRegion;
@@ -67,7 +68,9 @@ export function MapPickerSheet({
           >
             <View className="bg-background px-gutter pb-4 pt-2.5">
               <Text variant="secondary" color="textMuted" className="text-center">
-                Move the map to place the pin
+                {region.lonSpan > MAX_PRECISE_LON_SPAN
+                  ? "Zoom in to place the pin exactly"
+                  : "Move the map to place the pin"}
               </Text>
               <Text variant="mono" aria-live="polite" className="mb-2.5 text-center">
                 {formatPosition(region)}

@@ -80,10 +80,6 @@ function SpotDescription({ spot, origin }: { spot: Spot; origin: Position | null
           {formatSpotSummary(spot, distanceMetres)}
         </Text>
       </View>
-      <Text selectable>{spot.description}</Text>
-      <Text variant="secondary" color="textMuted">
-        Shared by {author} · {date}
-      </Text>
       {spot.status === "hidden" && (
         <View className="items-start gap-1.5 rounded-input border border-border bg-surface p-3">
           <Badge label="Under review" tone="warning" icon="eye-off-outline" />
@@ -92,6 +88,10 @@ function SpotDescription({ spot, origin }: { spot: Spot; origin: Position | null
           </Text>
         </View>
       )}
+      <Text selectable>{spot.description}</Text>
+      <Text variant="secondary" color="textMuted">
+        Shared by {author} · {date}
+      </Text>
     </View>
   );
 }

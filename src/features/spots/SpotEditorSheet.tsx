@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import type { Spot } from "@/shared/api/types";
 import { Banner } from "@/shared/ui/Banner";
@@ -43,9 +44,12 @@ export function SpotEditorSheet({
     if (!spot) showToast({ message: `Shared “${savedSpot.name}”` });
     onSaved(savedSpot);
   });
-  const submitForm = handleSubmit(({ position, ...fields }) =>
-    saveSpot({ ...fields, ...position }),
-  );
+
+  function submitForm(): void {
+    // The keyboard would cover an error under Position, which cannot take focus.
+    Keyboard.dismiss();
+    void handleSubmit(({ position, ...fields }) => saveSpot({ ...fields, ...position }))();
+  }
 
   const footer = (
     <>

@@ -11,7 +11,7 @@ type SpotMapPlace = {
   mapRegion: MapRegionState;
   /** The first destination, or else the whole world. */
   defaultRegion: MapRegion;
-  /** The name of the place that the map last moved to, while that place is in view. */
+  /** The last place searched for, or else a destination, while it is in view. */
   placeName: string | undefined;
   openPlaceSearch: () => void;
 };
@@ -38,7 +38,9 @@ export function useSpotMapPlace(destinations: Destination[]): SpotMapPlace {
   return {
     mapRegion,
     defaultRegion,
-    placeName: place && isInRegion(place, mapRegion.region) ? place.name : undefined,
+    placeName: [place, ...destinations].find(
+      (candidate) => candidate && isInRegion(candidate, mapRegion.region),
+    )?.name,
     openPlaceSearch: () =>
       openOverlay(
         <PlaceSearchSheet

@@ -41,6 +41,7 @@ export type MapMarker = {
   /** Must change whenever `element` looks different, because Android draws a marker only once. */
   key: string;
   position: Position;
+  /** A caption, for a map that has no labels of its own. */
   title?: string;
   accessibilityLabel: string;
   /** Centred on `position`. */

@@ -71,8 +71,9 @@ function PlatformMap({
 
   useEffect(() => {
     // Android ignores a move that is requested before the map is ready.
-    if (isReady) map?.animateToRegion(toNativeRegion(targetRegion), moveDurationMs);
-  }, [isReady, map, targetRegion, moveDurationMs]);
+    if (!isReady || targetRegion === initialRegion) return;
+    map?.animateToRegion(toNativeRegion(targetRegion), moveDurationMs);
+  }, [isReady, map, initialRegion, targetRegion, moveDurationMs]);
 
   return (
     <MapView

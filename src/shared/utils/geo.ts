@@ -13,7 +13,7 @@ export type MapRegion = Position & { latSpan: number; lonSpan: number };
 export type BoundingBox = { west: number; south: number; east: number; north: number };
 
 /** The `lonSpan` that suits each kind of place. */
-export const MAP_SPANS = { street: 0.008, neighbourhood: 0.03, town: 0.06, country: 12 };
+export const MAP_SPANS = { street: 0.008, neighbourhood: 0.03, town: 0.05, country: 12 };
 
 export const WORLD_REGION: MapRegion = { lat: 15, lon: 10, latSpan: 120, lonSpan: 340 };
 
