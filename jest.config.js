@@ -34,8 +34,10 @@ function createPlatformProject(platform) {
     transform: { "\\.mjs$": "babel-jest" },
     moduleNameMapper: {
       ...common.moduleNameMapper,
-      // Phones run the package's TypeScript source, while Jest would load its CommonJS build.
+      // Phones run these packages' TypeScript source, while Jest would load their CommonJS builds.
       "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src/index",
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
   };
 }

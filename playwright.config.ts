@@ -1,7 +1,13 @@
 import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "./dev/scripts/commands";
-import { TEST_API_URL, TEST_PREVIEW_PORT, TEST_PREVIEW_URL } from "./dev/scripts/testAddresses";
+import {
+  LOCAL_GOOGLE_CLIENT_ID,
+  TEST_API_URL,
+  TEST_OIDC_ISSUER_URL,
+  TEST_PREVIEW_PORT,
+  TEST_PREVIEW_URL,
+} from "./dev/scripts/testAddresses";
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
@@ -48,7 +54,12 @@ export default defineConfig({
     {
       command: `expo export --output-dir build && sirv build --dev --quiet --host 127.0.0.1 --port ${TEST_PREVIEW_PORT}`,
       cwd: "dev",
-      env: { EXPO_OFFLINE: "1", EXPO_PUBLIC_API_URL: TEST_API_URL },
+      env: {
+        EXPO_OFFLINE: "1",
+        EXPO_PUBLIC_API_URL: TEST_API_URL,
+        EXPO_PUBLIC_GOOGLE_ISSUER_URL: TEST_OIDC_ISSUER_URL,
+        EXPO_PUBLIC_GOOGLE_CLIENT_ID: LOCAL_GOOGLE_CLIENT_ID,
+      },
       url: TEST_PREVIEW_URL,
       timeout: 600_000,
       reuseExistingServer: !process.env.CI,

@@ -3,11 +3,14 @@ import "../global.css";
 import "./browserDragSupport";
 
 import { registerRootComponent } from "expo";
+import { maybeCompleteAuthSession } from "expo-web-browser";
 
 import { App } from "@/App";
 
 import { createPreviewServices } from "./createPreviewServices";
 
-const services = createPreviewServices();
-
-registerRootComponent(() => <App services={services} />);
+// The Google sign-in popup loads this page only to pass its result to the window that opened it.
+if (maybeCompleteAuthSession().type !== "success" || window.opener === null) {
+  const services = createPreviewServices();
+  registerRootComponent(() => <App services={services} />);
+}

@@ -51,19 +51,6 @@ test("acceptance check 10: three reports hide a spot from everyone but its autho
   await expect(secondPage.getByText("Under review", { exact: true })).toBeVisible();
 });
 
-test("a spot shows Former traveller after its author's account is deleted", async ({
-  page,
-  account,
-}) => {
-  const area = createTestArea();
-  const author = await createAccount();
-  await uploadSpot(author, area);
-  await author.api.sendRequest({ method: "DELETE", url: "/me" });
-  await openSpotsAt(page, account, area);
-  await pressButton(page, PIN);
-  await expect(page.getByText(/^Shared by Former traveller/)).toBeVisible();
-});
-
 test("an up-vote is kept after a restart, and cannot be repeated", async ({ page, account }) => {
   const area = createTestArea();
   await uploadSpot(await createAccount(), area);

@@ -18,6 +18,8 @@ export async function createTestDevice(time = "2027-01-09T09:41") {
     eventStream: createFakeEventStream(),
     location: createFakeLocationService(),
     tokenStorage: createMemoryTokenStorage(),
+    fileSharing: { shareJsonFile: jest.fn(), deleteSharedFiles: jest.fn() },
+    requestGoogleIdToken: null,
     playHapticEffect: jest.fn(),
   };
 }

@@ -4,6 +4,7 @@ import { getLocalDate } from "@/shared/utils/dates";
 import { type ApiAccount, signUpAccount, uploadRecords } from "./apiAccount";
 import { createDemoExpenses } from "./demoExpenses";
 import { createDemoPackingItems } from "./demoPackingItems";
+import { uploadDemoSpots } from "./demoSpots";
 import { createDemoItineraryItems, createDemoTrips, type DemoTrips } from "./demoTrips";
 
 export const DEMO_CREDENTIALS = { email: "demo@example.com", password: "daypack-demo" };
@@ -22,6 +23,7 @@ export async function ensureDemoAccount(apiUrl: string): Promise<void> {
   try {
     const account = await signUpAccount(apiUrl, DEMO_CREDENTIALS);
     await uploadDemoTrips(account, getLocalDate(Date.now()));
+    await uploadDemoSpots(apiUrl);
   } catch (error) {
     if (!hasErrorCode(error, "email_taken")) throw error;
   }

@@ -1,4 +1,10 @@
-import { blockServer, getButton, pressButton, submitCredentials } from "../support/actions";
+import {
+  blockServer,
+  getButton,
+  getTextbox,
+  pressButton,
+  submitCredentials,
+} from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 
@@ -19,4 +25,18 @@ test("sign-in and sign-up", async ({ page }) => {
   await pressButton(page, "Create an account");
   await pressButton(page, "Create account");
   await captureScreen(page, "auth-sign-up-errors");
+});
+
+test("password reset", async ({ page }) => {
+  await page.goto("/");
+  await pressButton(page, "Forgot password?");
+  await getTextbox(page, "Email").fill("you@example.com");
+  await captureScreen(page, "auth-reset-email");
+
+  await pressButton(page, "Email me a code");
+  await getTextbox(page, "Code").fill("123456");
+  await page.getByLabel("New password").fill("a new password");
+  await pressButton(page, "Save and sign in");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "auth-reset-wrong-code");
 });

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { SignInScreen } from "@/features/auth/SignInScreen";
+import { PrivacyScreen } from "@/features/settings/PrivacyScreen";
 import { TripDetailScreen } from "@/features/trips/TripDetailScreen";
 import { TripEditorScreen } from "@/features/trips/TripEditorScreen";
 import { useCurrentUser } from "@/shared/session/hooks";
@@ -20,6 +21,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsSignedIn,
       screens: {
         Home: HomeTabs,
+        Privacy: PrivacyScreen,
         TripDetail: TripDetailScreen,
         TripEditor: { screen: TripEditorScreen, options: EDITOR_OPTIONS },
         SignInAgain: { screen: SignInScreen, options: EDITOR_OPTIONS },

@@ -57,6 +57,7 @@ export async function createRuntime(services: DeviceServices): Promise<Runtime> 
     syncEngine,
     onDataCleared() {
       queryClient.clear();
+      services.fileSharing.deleteSharedFiles();
       toastStore.getState().hideToast();
     },
   });

@@ -4,36 +4,37 @@ import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 
+import { useServerFeature } from "@/shared/api/useServerFeature";
 import { useRuntime } from "@/shared/RuntimeContext";
 import { useCurrentUser } from "@/shared/session/hooks";
 import { Button } from "@/shared/ui/Button";
 import { TextField } from "@/shared/ui/form/TextField";
+import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { RequestErrorBanner } from "@/shared/ui/RequestErrorBanner";
 import { Text } from "@/shared/ui/Text";
-import { getCurrencyOrDefault } from "@/shared/utils/currencies";
-import { DEVICE_LOCALE } from "@/shared/utils/locale";
 
 import { requestLogin, requestSignUp } from "./api";
+import { EMAIL_INPUT_PROPS } from "./emailInputProps";
+import { GoogleSignInButton } from "./GoogleSignInButton";
 import { PasswordField } from "./PasswordField";
+import { PasswordResetSheet } from "./PasswordResetSheet";
 import { type CredentialsFormValues, signInSchema, signUpSchema } from "./schemas";
 import { useCompleteSignIn } from "./useCompleteSignIn";
 
 export function CredentialsForm(): ReactElement {
   const { api } = useRuntime();
   const completeSignIn = useCompleteSignIn();
+  const openOverlay = useOpenOverlay();
+  const isResetEnabled = useServerFeature("passwordReset");
   const [isSignUp, setIsSignUp] = useState(false);
-  const { control, handleSubmit, setFocus, reset } = useForm<CredentialsFormValues>({
+  const { control, getValues, handleSubmit, setFocus, reset } = useForm<CredentialsFormValues>({
     resolver: zodResolver(isSignUp ? signUpSchema : signInSchema),
     defaultValues: { displayName: "", email: useCurrentUser()?.email ?? "", password: "" },
   });
   const authentication = useMutation({
     mutationFn: ({ displayName, ...credentials }: CredentialsFormValues) =>
       isSignUp
-        ? requestSignUp(api, {
-            ...credentials,
-            displayName,
-            defaultCurrency: getCurrencyOrDefault(DEVICE_LOCALE.currencyCode),
-          })
+        ? requestSignUp(api, { ...credentials, displayName })
         : requestLogin(api, credentials),
     onSuccess: completeSignIn,
   });
@@ -63,12 +64,7 @@ export function CredentialsForm(): ReactElement {
       <TextField
         control={control}
         name="email"
-        label="Email"
-        placeholder="you@example.com"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="email"
+        {...EMAIL_INPUT_PROPS}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("password")}
@@ -80,13 +76,25 @@ export function CredentialsForm(): ReactElement {
         isNewPassword={isSignUp}
         onSubmitEditing={submitForm}
       />
+      {!isSignUp && isResetEnabled && (
+        <Button
+          variant="link"
+          label="Forgot password?"
+          onPress={() =>
+            openOverlay(
+              <PasswordResetSheet initialEmail={getValues("email")} onSignedIn={completeSignIn} />,
+            )
+          }
+          className="-my-3 -mr-2 self-end"
+        />
+      )}
       <RequestErrorBanner error={authentication.error} onRetry={submitForm} />
       <Button
         label={isSignUp ? "Create account" : "Sign in"}
         onPress={submitForm}
         isLoading={authentication.isPending}
-        className="mt-2"
       />
+      <GoogleSignInButton getEmailHint={() => getValues("email").trim()} />
       <View className="mt-auto flex-row flex-wrap items-center justify-center">
         <Text color="textMuted">{isSignUp ? "Been here before?" : "New here?"}</Text>
         <Button

@@ -1,13 +1,14 @@
 import { z } from "zod";
 
+import { normalizeNumberText } from "@/shared/utils/parseDecimalInput";
 import { countCodePoints, createTextSchema } from "@/shared/utils/text";
 
-export const emailSchema = createTextSchema(254).regex(
+const emailSchema = createTextSchema(254).regex(
   /^[^\s@]+@[^\s@]+\.[^\s@]+$/,
   "Enter an email address, like you@example.com.",
 );
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .refine((password) => countCodePoints(password) >= 8, "Use at least 8 characters.")
   .refine((password) => countCodePoints(password) <= 128, "Use at most 128 characters.");
@@ -31,3 +32,13 @@ export const signInSchema = z.object({
 });
 
 export type CredentialsFormValues = z.infer<typeof signUpSchema>;
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const newPasswordFormSchema = z.object({
+  code: z
+    .string()
+    .overwrite(normalizeNumberText)
+    .regex(/^\d{6}$/, "Enter the 6 digits from the email."),
+  password: newPasswordSchema,
+});

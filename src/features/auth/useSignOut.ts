@@ -30,8 +30,11 @@ export function useSignOut(): { signOut: () => void; isSigningOut: boolean } {
     throwOnError: true,
   });
 
-  return {
-    signOut: sendPendingChanges.mutate,
-    isSigningOut: sendPendingChanges.isPending || endSession.isPending,
-  };
+  const isSigningOut = sendPendingChanges.isPending || endSession.isPending;
+
+  function signOut(): void {
+    if (!isSigningOut) sendPendingChanges.mutate();
+  }
+
+  return { signOut, isSigningOut };
 }

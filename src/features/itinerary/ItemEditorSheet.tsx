@@ -118,7 +118,7 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
         <DayField control={control} trip={trip} />
         <TimeField control={control} />
       </View>
-      <PlaceField control={control} />
+      <PlaceField control={control} trip={trip} />
       <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
     </FormSheet>
   );

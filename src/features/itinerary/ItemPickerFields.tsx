@@ -62,7 +62,7 @@ export function TimeField({ control }: Props): ReactElement {
   );
 }
 
-export function PlaceField({ control, trip }: Props & { trip?: Trip }): ReactElement {
+export function PlaceField({ control, trip }: Props & { trip: Trip }): ReactElement {
   const { value, onChange } = useController({ control, name: "place" }).field;
   const openOverlay = useOpenOverlay();
   const openDirections = useOpenDirections();
@@ -78,7 +78,7 @@ export function PlaceField({ control, trip }: Props & { trip?: Trip }): ReactEle
         pickerRegion={
           position
             ? createRegion(position, MAP_SPANS.neighbourhood)
-            : createPlaceRegion(trip?.destinations[0])
+            : createPlaceRegion(trip.destinations[0])
         }
         onSelectPlace={({ name, lat, lon }) =>
           onChange({ ...EMPTY_PLACE, placeName: name, lat, lon })

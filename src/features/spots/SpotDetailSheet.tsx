@@ -35,11 +35,14 @@ export function SpotDetailSheet({ cachedSpot, origin, onSaved, onNewTrip }: Prop
   const { spot, isOffline } = useSpot(cachedSpot);
 
   return (
-    <Sheet title={(spot ?? cachedSpot).name}>
+    <Sheet
+      title={(spot ?? cachedSpot).name}
+      header={spot && <SpotSummary spot={spot} origin={origin} />}
+    >
       <ScrollBody>
         {spot ? (
           <>
-            <SpotDescription spot={spot} origin={origin} />
+            <SpotDescription spot={spot} />
             {isOffline && (
               <Banner
                 tone="warning"
@@ -68,18 +71,26 @@ export function SpotDetailSheet({ cachedSpot, origin, onSaved, onNewTrip }: Prop
   );
 }
 
-function SpotDescription({ spot, origin }: { spot: Spot; origin: Position | null }): ReactElement {
+function SpotSummary({ spot, origin }: { spot: Spot; origin: Position | null }): ReactElement {
   const distanceMetres = origin ? calculateDistanceMetres(origin, spot) : undefined;
+  return (
+    <View className="flex-1 flex-row items-center gap-3">
+      <IconTile name={SPOT_CATEGORIES[spot.category].icon} />
+      <Text variant="label" color="textMuted" className="flex-1">
+        {formatSpotSummary(spot, distanceMetres)}
+      </Text>
+    </View>
+  );
+}
+
+function SpotDescription({ spot }: { spot: Spot }): ReactElement {
   const author = spot.isAuthor ? `${spot.authorName} (you)` : spot.authorName;
   const date = formatDateWithYear(getLocalDate(Date.parse(spot.createdAt)));
   return (
     <View className="gap-3 pb-1">
-      <View className="flex-row items-center gap-3">
-        <IconTile name={SPOT_CATEGORIES[spot.category].icon} />
-        <Text variant="label" color="textMuted" className="flex-1">
-          {formatSpotSummary(spot, distanceMetres)}
-        </Text>
-      </View>
+      <Text role="heading" variant="sheetTitle">
+        {spot.name}
+      </Text>
       {spot.status === "hidden" && (
         <View className="items-start gap-1.5 rounded-input border border-border bg-surface p-3">
           <Badge label="Under review" tone="warning" icon="eye-off-outline" />

@@ -7,7 +7,7 @@ const REQUEST_TIMEOUT_MS = 10_000;
 /** The server sets this on every response. A captive portal or a proxy's error page does not. */
 const API_MARKER_HEADER = "daypack-api";
 
-export type ApiRequest = Pick<AxiosRequestConfig, "params" | "data" | "signal"> & {
+export type ApiRequest = Pick<AxiosRequestConfig, "params" | "data" | "signal" | "timeout"> & {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
   url: string;
 };
@@ -27,7 +27,7 @@ export function createApiClient(
       return await httpClient.request({
         ...request,
         headers: token === null ? {} : { Authorization: `Bearer ${token}` },
-        timeout: REQUEST_TIMEOUT_MS,
+        timeout: request.timeout ?? REQUEST_TIMEOUT_MS,
         validateStatus: null,
       });
     } catch (error) {

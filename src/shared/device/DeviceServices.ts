@@ -23,6 +23,16 @@ export type FetchStream = (
   init: { headers: Record<string, string>; signal: AbortSignal },
 ) => Promise<{ status: number; body: ReadableStream<Uint8Array> | null }>;
 
+export type FileSharing = {
+  shareJsonFile: (fileName: string, content: string) => Promise<void>;
+  deleteSharedFiles: () => void;
+};
+
+/** Resolves with null when the user cancels. `emailHint` preselects an account, and may be empty. */
+export type RequestIdToken = (
+  emailHint: string,
+) => Promise<{ idToken: string; nonce: string } | null>;
+
 export type HapticEffect = "lift" | "drop" | "selection";
 
 /** "disabled": location is switched off for the whole device. "unavailable": no fix in time. */
@@ -84,10 +94,13 @@ export type DeviceServices = {
   connectivity: Connectivity;
   httpClient: AxiosInstance;
   fetchStream: FetchStream;
+  fileSharing: FileSharing;
   location: LocationService;
   tokenStorage: TokenStorage;
   openSqlConnection: () => Promise<SqlConnection>;
   playHapticEffect: (effect: HapticEffect) => void;
+  /** Null in a build without a Google client id. */
+  requestGoogleIdToken: RequestIdToken | null;
   MapView: ComponentType<MapViewProps>;
   TimePicker: ComponentType<TimePickerProps>;
 };

@@ -15,6 +15,8 @@ export type Session = {
   restore: () => Promise<void>;
   /** Keeps the local data and the queue for the same user, and clears them for another. */
   signIn: (response: AuthResponse) => Promise<void>;
+  /** Stores a newer profile. Does nothing unless `user` is still the one signed in. */
+  updateUser: (user: User) => Promise<void>;
   /** Removes the session and all local data, including unsent changes. */
   clear: () => Promise<void>;
 };
@@ -62,6 +64,14 @@ export function createSession({
     store.setState({ user });
   }
 
+  function updateUser(user: User): Promise<void> {
+    return database.runQuery(async (executor) => {
+      if (store.getState().user?.id !== user.id) return;
+      await executor.update(schema.account).set({ user });
+      store.setState({ user });
+    });
+  }
+
   async function clear(): Promise<void> {
     await syncEngine.stop();
     await clearStoredData();
@@ -74,7 +84,7 @@ export function createSession({
     onDataCleared();
   }
 
-  return { store, restore, signIn, clear };
+  return { store, restore, signIn, updateUser, clear };
 }
 
 async function deleteAllRows(transaction: QueryExecutor): Promise<void> {

@@ -17,13 +17,21 @@ const TOP_MARGIN = 16;
 type Props = {
   title: string;
   children: ReactNode;
+  /** Replaces the title beside the Close button, for a sheet that shows its title in its body. */
+  header?: ReactNode;
   /** Replaces closing, for a sheet that must ask first. */
   onDismiss?: () => void;
   /** For a sheet whose content changes height, such as search results. */
   isFullHeight?: boolean;
 };
 
-export function Sheet({ title, children, onDismiss, isFullHeight = false }: Props): ReactElement {
+export function Sheet({
+  title,
+  children,
+  header,
+  onDismiss,
+  isFullHeight = false,
+}: Props): ReactElement {
   const { close, progress } = useCurrentOverlay();
   const dismiss = onDismiss ?? close;
   const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - TOP_MARGIN;
@@ -57,14 +65,16 @@ export function Sheet({ title, children, onDismiss, isFullHeight = false }: Prop
             <View collapsable={false} className="px-gutter pb-2 pt-2.5">
               <View className="h-[5px] w-10 self-center rounded-full bg-border-strong opacity-50" />
               <View className="mt-2 flex-row items-center gap-3">
-                <Text
-                  role="heading"
-                  variant="sheetTitle"
-                  maxFontSizeMultiplier={1.3}
-                  className="flex-1"
-                >
-                  {title}
-                </Text>
+                {header ?? (
+                  <Text
+                    role="heading"
+                    variant="sheetTitle"
+                    maxFontSizeMultiplier={1.3}
+                    className="flex-1"
+                  >
+                    {title}
+                  </Text>
+                )}
                 <IconButton
                   label="Close"
                   icon="close"

@@ -1,0 +1,12 @@
+import type { FileSharing } from "@/shared/device/DeviceServices";
+
+/** Downloads the file instead of opening a share sheet. */
+export const browserFileSharing: FileSharing = {
+  async shareJsonFile(fileName, content) {
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(new Blob([content], { type: "application/json" }));
+    link.download = fileName;
+    link.click();
+  },
+  deleteSharedFiles: () => {},
+};

@@ -1,0 +1,74 @@
+import { uploadDemoTrips } from "../../dev/demo/demoAccount";
+import { TEST_API_URL } from "../../dev/scripts/testAddresses";
+import {
+  blockServer,
+  getButton,
+  getTextbox,
+  openTab,
+  pressButton,
+  signIn,
+  submitCredentials,
+  unblockServer,
+} from "../support/actions";
+import { captureScreen } from "../support/captureScreen";
+import { expect, test, TODAY } from "../support/fixtures";
+
+test("Settings", async ({ page, account }) => {
+  await signIn(page, account);
+  await openTab(page, "Settings");
+  await captureScreen(page, "settings");
+
+  for (const [rowName, fileName] of [
+    [/^Display name/, "settings-name"],
+    [/^Sync/, "settings-sync"],
+    [/^Download/, "settings-export"],
+    [/^Privacy/, "settings-privacy"],
+    [/^Delete my/, "settings-delete"],
+  ] as const) {
+    await pressButton(page, rowName);
+    await captureScreen(page, fileName);
+    await pressButton(page, "Close");
+  }
+});
+
+test("sync problems", async ({ page, account }) => {
+  const trips = await uploadDemoTrips(account, TODAY);
+  await signIn(page, account);
+  await blockServer(page);
+  await pressButton(page, "Add expense");
+  await getTextbox(page, "Amount").fill("60");
+  await pressButton(page, "Save");
+  await expect(page.getByText("Some changes couldn't sync")).toBeVisible({ timeout: 40_000 });
+  await captureScreen(page, "sync-stalled");
+
+  await openTab(page, "Settings");
+  await pressButton(page, "Sign out");
+  await expect(getButton(page, "Sign out anyway")).toBeVisible();
+  await captureScreen(page, "sync-sign-out");
+  await pressButton(page, "Cancel");
+
+  await account.api.sendRequest({ method: "DELETE", url: `/trips/${trips.ongoing.id}` });
+  await unblockServer(page);
+  await expect(getButton(page, "OK")).toBeVisible({ timeout: 40_000 });
+  await captureScreen(page, "sync-rejected");
+  await pressButton(page, "OK");
+
+  await account.api.sendRequest({ method: "DELETE", url: "/me" });
+  await expect(getButton(page, "Sign in")).toBeVisible({ timeout: 40_000 });
+  await captureScreen(page, "sync-session-expired");
+});
+
+test("first download", async ({ page, account }) => {
+  const pendingPull = new Promise<() => Promise<void>>((resolve) => {
+    void page.route(`${TEST_API_URL}/sync*`, (route) => resolve(() => route.abort()));
+  });
+  await page.goto("/");
+  await submitCredentials(page, account);
+  const abortPull = await pendingPull;
+  await captureScreen(page, "sync-first-download");
+
+  await blockServer(page);
+  await abortPull();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "sync-first-download-failed");
+});
