@@ -1,12 +1,14 @@
 // `npm run check:bundles`: exports the iOS and Android bundles, and fails if either includes dev/.
 
-import { readdirSync, readFileSync } from "node:fs";
+import { mkdirSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { runCommand, runScript } from "./commands";
 import { OUTPUT_DIRECTORY, ROOT_DIRECTORY } from "./paths";
 
 const BUNDLE_DIRECTORY = path.join(OUTPUT_DIRECTORY, "phone");
+/** Metro caches inlined variables, so the example address must stay out of the default cache. */
+const CACHE_DIRECTORY = path.join(OUTPUT_DIRECTORY, "phone-cache");
 
 function listBundleSources(platform: string): string[] {
   const directory = path.join(BUNDLE_DIRECTORY, "_expo/static/js", platform);
@@ -19,9 +21,15 @@ function listBundleSources(platform: string): string[] {
 }
 
 runScript(async () => {
+  mkdirSync(CACHE_DIRECTORY, { recursive: true });
   runCommand("expo", ["export", "--source-maps", "--output-dir", BUNDLE_DIRECTORY], {
     cwd: ROOT_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_PUBLIC_API_URL: "https://api.example.com" },
+    env: {
+      ...process.env,
+      TMPDIR: CACHE_DIRECTORY,
+      EXPO_OFFLINE: "1",
+      EXPO_PUBLIC_API_URL: "https://api.example.com",
+    },
   });
   for (const platform of ["ios", "android"]) {
     const sources = listBundleSources(platform);
