@@ -99,7 +99,6 @@ async fn list_expenses(
     Path(path): Path<TripPath>,
 ) -> ApiResult<Json<Vec<Expense>>> {
     let mut connection = pool.acquire().await?;
-    require_owned_trip(&mut connection, path.trip_id, session.user_id).await?;
     let records = sqlx::query_as!(
         Expense,
         r#"SELECT id, trip_id, amount AS "amount: _", currency, rate AS "rate: _", trip_currency,
@@ -112,6 +111,9 @@ async fn list_expenses(
     )
     .fetch_all(&mut *connection)
     .await?;
+    if records.is_empty() {
+        require_owned_trip(&mut connection, path.trip_id, session.user_id).await?;
+    }
     Ok(Json(records))
 }
 

@@ -1,20 +1,16 @@
 //! axum's extractors, with rejections in the API's error format.
 
-use std::error::Error;
-use std::iter::successors;
-
-use axum::extract::rejection::{JsonDataError, JsonRejection, PathRejection, QueryRejection};
-use axum::extract::{FromRequest, FromRequestParts};
+use axum::extract::rejection::{JsonRejection, PathRejection, QueryRejection};
+use axum::extract::{FromRequest, FromRequestParts, Request};
 use axum::http::StatusCode;
 use axum::response::{IntoResponse, Response};
-use serde::Serialize;
+use serde::{Serialize, de::DeserializeOwned};
+use serde_json::Value;
 
 use crate::error::ApiError;
 
 pub const MAX_BODY_BYTES: usize = 256 * 1024;
 
-#[derive(FromRequest)]
-#[from_request(via(axum::Json), rejection(ApiError))]
 pub struct Json<T>(pub T);
 
 #[derive(FromRequestParts)]
@@ -24,6 +20,21 @@ pub struct Path<T>(pub T);
 #[derive(FromRequestParts)]
 #[from_request(via(axum::extract::Query), rejection(ApiError))]
 pub struct Query<T>(pub T);
+
+impl<T: DeserializeOwned, S: Send + Sync> FromRequest<S> for Json<T> {
+    type Rejection = ApiError;
+
+    async fn from_request(request: Request, state: &S) -> Result<Self, ApiError> {
+        let axum::Json(body) = axum::Json::<Value>::from_request(request, state).await?;
+        // serde would also build a struct from an array of its field values.
+        if !body.is_object() {
+            return Err(ApiError::invalid_value("body", "must be a JSON object"));
+        }
+        serde_path_to_error::deserialize(body)
+            .map(Self)
+            .map_err(convert_field_error)
+    }
+}
 
 impl<T: Serialize> IntoResponse for Json<T> {
     fn into_response(self) -> Response {
@@ -36,31 +47,18 @@ impl From<JsonRejection> for ApiError {
         if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
             return Self::BodyTooLarge(MAX_BODY_BYTES);
         }
-        if let JsonRejection::JsonDataError(data_error) = &rejection
-            && let Some(field_error) = find_field_error(data_error)
-        {
-            return field_error;
-        }
         Self::MalformedRequest(rejection.body_text())
     }
 }
 
-fn find_field_error(data_error: &JsonDataError) -> Option<ApiError> {
-    let error = successors(data_error.source(), |&error| error.source())
-        .find_map(|error| error.downcast_ref::<serde_path_to_error::Error<serde_json::Error>>())?;
-    let cause = error.inner();
-    let position = format!(" at line {} column {}", cause.line(), cause.column());
-    let reason = format!(
-        "is invalid: {}",
-        cause.to_string().trim_end_matches(&position)
-    );
+fn convert_field_error(error: serde_path_to_error::Error<serde_json::Error>) -> ApiError {
     let is_root = error.path().iter().next().is_none();
     let field = if is_root {
         "body".to_owned()
     } else {
         error.path().to_string()
     };
-    Some(ApiError::invalid_value(field, reason))
+    ApiError::invalid_value(field, format!("is invalid: {}", error.inner()))
 }
 
 impl From<PathRejection> for ApiError {

@@ -89,7 +89,6 @@ async fn list_itinerary_items(
     Path(path): Path<TripPath>,
 ) -> ApiResult<Json<Vec<ItineraryItem>>> {
     let mut connection = pool.acquire().await?;
-    require_owned_trip(&mut connection, path.trip_id, session.user_id).await?;
     let items = sqlx::query_as!(
         ItineraryItem,
         r#"SELECT id, trip_id, date, time, title, place_name, lat, lon, note, spot_id, "order",
@@ -101,6 +100,9 @@ async fn list_itinerary_items(
     )
     .fetch_all(&mut *connection)
     .await?;
+    if items.is_empty() {
+        require_owned_trip(&mut connection, path.trip_id, session.user_id).await?;
+    }
     Ok(Json(items))
 }
 

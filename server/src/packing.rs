@@ -73,7 +73,6 @@ async fn list_packing_items(
     Path(path): Path<TripPath>,
 ) -> ApiResult<Json<Vec<PackingItem>>> {
     let mut connection = pool.acquire().await?;
-    require_owned_trip(&mut connection, path.trip_id, session.user_id).await?;
     let records = sqlx::query_as!(
         PackingItem,
         r#"SELECT id, trip_id, name, category AS "category: _", quantity, packed, "order",
@@ -85,6 +84,9 @@ async fn list_packing_items(
     )
     .fetch_all(&mut *connection)
     .await?;
+    if records.is_empty() {
+        require_owned_trip(&mut connection, path.trip_id, session.user_id).await?;
+    }
     Ok(Json(records))
 }
 

@@ -58,17 +58,24 @@ pub async fn find_places(connection: &mut PgConnection, query: &str) -> sqlx::Re
 
 async fn run_lookup(connection: &mut PgConnection, lookup: &Lookup) -> sqlx::Result<Vec<Place>> {
     // U+10FFFF sorts after every other character, so appending it gives the end of a prefix range.
+    // Keys below the score of place_keys_prominent_index are read only when they can be in the result.
     sqlx::query_as!(
         Place,
-        r#"WITH matching_keys AS (
+        r#"WITH prominent_keys AS (
+               SELECT place_id, country_code, region_key, prefix_score
+               FROM place_keys WHERE key > $2 AND key < $2 || U&'\+10FFFF' AND prefix_score >= 5
+           ), matching_keys AS (
                SELECT place_id, country_code, region_key, exact_score AS score
                FROM place_keys WHERE key = ANY($1)
                UNION ALL
+               SELECT * FROM prominent_keys
+               UNION ALL
                SELECT place_id, country_code, region_key, prefix_score
-               FROM place_keys WHERE key > $2 AND key < $2 || U&'\+10FFFF'
+               FROM place_keys WHERE key > $2 AND key < $2 || U&'\+10FFFF' AND prefix_score < 5
+                 AND ($3::text IS NOT NULL OR (SELECT count(*) FROM prominent_keys) < $5)
            ), best_keys AS (
                SELECT place_id, score FROM matching_keys
-               WHERE $3::text IS NULL
+               WHERE $3 IS NULL
                   OR starts_with(region_key, $3)
                   OR country_code IN (SELECT country_code FROM country_keys
                                       WHERE key >= $3 AND key < $3 || U&'\+10FFFF')

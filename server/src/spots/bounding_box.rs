@@ -2,9 +2,6 @@ use serde::Deserialize;
 
 use crate::values::{Latitude, Longitude};
 
-/// Slightly below the true length of a degree of latitude, so that `around` errs on the large side.
-const METERS_PER_DEGREE: f64 = 111_000.0;
-
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct Position {
     pub lat: f64,
@@ -22,28 +19,6 @@ pub struct BoundingBox {
 }
 
 impl BoundingBox {
-    /// Returns a box that contains every position within `radius_meters` of `center`.
-    pub fn around(center: Position, radius_meters: f64) -> Self {
-        let lat_offset = radius_meters / METERS_PER_DEGREE;
-        let contains_pole = center.lat.abs() + lat_offset >= 90.0;
-        let (west, east) = if contains_pole {
-            (-180.0, 180.0)
-        } else {
-            let offset_sine = lat_offset.to_radians().sin() / center.lat.to_radians().cos();
-            let lon_offset = offset_sine.min(1.0).asin().to_degrees();
-            (
-                wrap_longitude(center.lon - lon_offset),
-                wrap_longitude(center.lon + lon_offset),
-            )
-        };
-        Self {
-            west,
-            south: (center.lat - lat_offset).max(-90.0),
-            east,
-            north: (center.lat + lat_offset).min(90.0),
-        }
-    }
-
     pub fn get_center(self) -> Position {
         let unwrapped_east = if self.west > self.east {
             self.east + 360.0
@@ -56,7 +31,7 @@ impl BoundingBox {
         }
     }
 
-    /// Returns the argument of the SQL function `split_bounding_box`.
+    /// Returns the `edges` argument of the SQL functions that take a bounding box.
     pub fn to_edges(self) -> Vec<f64> {
         vec![self.west, self.south, self.east, self.north]
     }
@@ -102,17 +77,5 @@ mod tests {
                 lon: -176.0
             }
         );
-    }
-
-    #[test]
-    fn around_spans_every_longitude_when_it_contains_a_pole() {
-        let area = BoundingBox::around(
-            Position {
-                lat: 89.9999,
-                lon: 10.0,
-            },
-            30.0,
-        );
-        assert_eq!((area.west, area.east, area.north), (-180.0, 180.0, 90.0));
     }
 }

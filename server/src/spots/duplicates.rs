@@ -8,7 +8,6 @@ use sqlx::PgPool;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
-use super::bounding_box::{BoundingBox, Position};
 use super::queries::load_spots;
 use super::types::{Spot, SpotCategory};
 use crate::auth::Session;
@@ -42,20 +41,16 @@ pub async fn list_duplicate_spots(
     session: Session,
     Query(query): Query<DuplicateQuery>,
 ) -> ApiResult<Json<Vec<Spot>>> {
-    let center = Position {
-        lat: query.lat.0,
-        lon: query.lon.0,
-    };
     let mut connection = pool.acquire().await?;
     let nearby_spots = sqlx::query!(
         "SELECT id, name
-         FROM split_bounding_box($1) AS area JOIN spots ON location <@ area,
-              calculate_distance_meters(point($2, $3), location) AS distance
-         WHERE distance <= $4 AND category = $5 AND (status = 'visible' OR author_id = $6)
-         ORDER BY distance",
-        &BoundingBox::around(center, DUPLICATE_RADIUS_METERS).to_edges(),
-        center.lon,
-        center.lat,
+         FROM spots, convert_to_geocentric(point($1, $2)) AS center
+         WHERE convert_to_geocentric(location) <@ cube_enlarge(center, $3, 3)
+           AND convert_to_geocentric(location) <-> center <= $3
+           AND category = $4 AND (status = 'visible' OR author_id = $5)
+         ORDER BY cube_distance(convert_to_geocentric(location), center)",
+        query.lon.0,
+        query.lat.0,
         DUPLICATE_RADIUS_METERS,
         query.category as SpotCategory,
         session.user_id,

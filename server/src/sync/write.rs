@@ -122,6 +122,10 @@ impl SyncWrite {
             trip_id,
             ..
         } = self.key;
+        // Every insert increments the version, so an account has fewer records than `version`.
+        if self.version <= entity.get_max_count() {
+            return Ok(());
+        }
         let record_count = match trip_id {
             None => {
                 sqlx::query_scalar!(

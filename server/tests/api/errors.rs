@@ -32,6 +32,16 @@ async fn missing_field_is_named_in_the_message(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn array_in_place_of_an_object_returns_422(pool: PgPool) {
+    let user = create_user(&pool).await;
+    let response = user
+        .post("/auth/login")
+        .json(&json!([user.email, PASSWORD]))
+        .await;
+    assert_invalid_field(&response, "body");
+}
+
+#[sqlx::test]
 async fn malformed_id_returns_400(pool: PgPool) {
     let user = create_user(&pool).await;
     assert_error(&user.get("/trips/123").await, 400, "malformed_request");

@@ -2,6 +2,7 @@ use std::io::{BufRead, BufReader, Write};
 use std::net::TcpStream;
 use std::time::Duration;
 
+use serde_json::json;
 use sqlx::PgPool;
 use tokio::sync::mpsc;
 
@@ -87,6 +88,27 @@ async fn deleting_the_account_ends_the_stream(pool: PgPool) {
     let mut stream = EventStream::open(&server, &user).await;
 
     user.delete("/me").expect_success().await;
+
+    assert_eq!(stream.receive_event().await, None);
+}
+
+#[sqlx::test]
+async fn password_reset_ends_the_stream(pool: PgPool) {
+    let server = start_listening_server(&pool).await;
+    let smtp_server = MockSmtpServer::start().await;
+    let arguments = ["--smtp-url", &smtp_server.url, "--mail-from", MAIL_FROM];
+    let app = TestApp::with_background_jobs(&pool, &arguments).await;
+    let user = app.create_user().await;
+    app.request_password_reset(&user.email).await;
+    let code = smtp_server.receive_reset_code().await;
+    let mut stream = EventStream::open(&server, &user).await;
+
+    let body = json!({ "email": user.email, "code": code, "password": PASSWORD });
+    app.server
+        .post("/auth/password-reset/confirm")
+        .json(&body)
+        .expect_success()
+        .await;
 
     assert_eq!(stream.receive_event().await, None);
 }

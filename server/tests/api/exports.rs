@@ -86,6 +86,23 @@ async fn export_written_by_another_process_can_be_downloaded(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn worker_restarts_after_a_database_error(pool: PgPool) {
+    let (app, _store) = start_app(&pool).await;
+    execute_sql(
+        &pool,
+        "ALTER FUNCTION apalis.get_jobs RENAME TO unavailable",
+    )
+    .await;
+    wait_until(async || count_rows(&pool, "apalis.workers").await > 1).await;
+    execute_sql(
+        &pool,
+        "ALTER FUNCTION apalis.unavailable RENAME TO get_jobs",
+    )
+    .await;
+    app.create_user().await.create_ready_export().await;
+}
+
+#[sqlx::test]
 async fn new_export_replaces_the_previous_one(pool: PgPool) {
     let (app, store) = start_app(&pool).await;
     let user = app.create_user().await;

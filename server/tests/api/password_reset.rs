@@ -106,6 +106,25 @@ async fn reset_lifts_the_failed_login_limit(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn reset_gives_a_google_account_a_password(pool: PgPool) {
+    let fixture = Fixture::start(&pool).await;
+    execute_sql(
+        &pool,
+        "UPDATE users SET password_hash = NULL, google_subject = 'subject-1'",
+    )
+    .await;
+    fixture
+        .confirm_code(&fixture.request_code().await)
+        .expect_success()
+        .await;
+    fixture
+        .app
+        .log_in(&fixture.user.email, NEW_PASSWORD)
+        .await
+        .assert_status_ok();
+}
+
+#[sqlx::test]
 async fn code_may_contain_spaces(pool: PgPool) {
     let fixture = Fixture::start(&pool).await;
     let code = fixture.request_code().await;
