@@ -10,12 +10,17 @@ type LocalServiceOptions = {
   onMailMessage: (message: MailMessage) => void;
 };
 
+type LocalServiceSettings = Record<
+  "GOOGLE_ISSUER_URL" | "GOOGLE_CLIENT_IDS" | "SMTP_URL" | "MAIL_FROM" | "OBJECT_STORE_URL",
+  string
+>;
+
 /** Resolves to the server settings that enable Google sign-in, password reset and data export. */
 export async function startLocalServices({
   oidcPort,
   objectStoreDirectory,
   onMailMessage,
-}: LocalServiceOptions): Promise<Record<string, string>> {
+}: LocalServiceOptions): Promise<LocalServiceSettings> {
   return {
     GOOGLE_ISSUER_URL: await startOidcProvider(oidcPort),
     GOOGLE_CLIENT_IDS: LOCAL_GOOGLE_CLIENT_ID,
