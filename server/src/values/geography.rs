@@ -1,6 +1,9 @@
 use serde::Deserialize;
 use utoipa::ToSchema;
 
+/// About 0.1 mm. A smaller magnitude becomes 0, because PostgreSQL raises an error on underflow.
+const MIN_NONZERO_DEGREES: f64 = 1e-9;
+
 /// WGS 84 degrees north.
 #[derive(Clone, Copy, Deserialize, ToSchema)]
 #[serde(try_from = "f64")]
@@ -11,7 +14,7 @@ impl TryFrom<f64> for Latitude {
     type Error = String;
 
     fn try_from(degrees: f64) -> Result<Self, String> {
-        check_degrees(degrees, 90.0).map(Self)
+        parse_degrees(degrees, 90.0).map(Self)
     }
 }
 
@@ -25,13 +28,16 @@ impl TryFrom<f64> for Longitude {
     type Error = String;
 
     fn try_from(degrees: f64) -> Result<Self, String> {
-        check_degrees(degrees, 180.0).map(Self)
+        parse_degrees(degrees, 180.0).map(Self)
     }
 }
 
-fn check_degrees(degrees: f64, limit: f64) -> Result<f64, String> {
+fn parse_degrees(degrees: f64, limit: f64) -> Result<f64, String> {
     if !(-limit..=limit).contains(&degrees) {
         return Err(format!("{degrees:?} is not from -{limit} to {limit}"));
+    }
+    if degrees.abs() < MIN_NONZERO_DEGREES {
+        return Ok(0.0);
     }
     Ok(degrees)
 }

@@ -43,3 +43,9 @@ async fn spot_with_a_different_name_is_not_a_duplicate(pool: PgPool) {
     let spot = json!({ "lat": 0, "lon": 0, "name": "Mango sticky rice" });
     assert_eq!(count_duplicates(&pool, spot, "lat=0&lon=0").await, 0);
 }
+
+#[sqlx::test]
+async fn subnormal_coordinate_is_treated_as_zero(pool: PgPool) {
+    let spot = json!({ "lat": 5e-324, "lon": 0 });
+    assert_eq!(count_duplicates(&pool, spot, "lat=0&lon=5e-324").await, 1);
+}
