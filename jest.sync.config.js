@@ -6,6 +6,8 @@ module.exports = {
   roots: ["<rootDir>/__tests__/sync"],
   testMatch: ["**/*.test.ts"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  // Global lookups are slow in Jest's sandbox, and Drizzle makes very many of these.
+  sandboxInjectedGlobals: ["Array", "Object", "Symbol"],
   // The fault tests close every connection to the shared database.
   maxWorkers: 1,
   testTimeout: 180_000,

@@ -18,6 +18,7 @@ test.describe("after Open today on day 20 of 60", () => {
     await uploadItinerary(account, { "Day 20": ["A", "B"], Unscheduled: ["U"] }, dates);
     await signIn(page, account);
     await pressButton(page, "Open today");
+    await expect(getItemRow(page, "A")).toBeInViewport();
   });
 
   test("today's section is in view and marked", async ({ page }) => {
@@ -35,14 +36,14 @@ test.describe("after Open today on day 20 of 60", () => {
   });
 
   test("the day strip follows the scroll position", async ({ page }) => {
-    await getItemRow(page, "A").hover();
+    await page.mouse.move(150, 500);
     await page.mouse.wheel(0, 1230);
     await expect(page.getByRole("radio", { name: /^Day 30,/, checked: true })).toBeInViewport();
   });
 
   test("scrolling collapses the header", async ({ page }) => {
     await expect(page.getByText(/· 60 days/)).toBeVisible();
-    await getItemRow(page, "A").hover();
+    await page.mouse.move(150, 500);
     await page.mouse.wheel(0, 100);
     await expect(page.getByText(/· 60 days/)).toBeHidden();
   });
@@ -86,3 +87,20 @@ for (const timezoneId of ["Asia/Bangkok", "America/New_York"]) {
     });
   });
 }
+
+// A browser has no on-screen keyboard, so the viewport shrinks by a keyboard's height instead.
+test("the last field and Save are both in view above the keyboard at 360 by 640", async ({
+  page,
+  account,
+}) => {
+  await openItinerary(page, account, { "Day 1": ["A"] });
+  await pressButton(page, "A");
+  await page.setViewportSize({ width: 360, height: 640 - 290 });
+  await getTextbox(page, "Note").click();
+  await page.keyboard.type("Car 7");
+
+  await expect(getTextbox(page, "Note")).toBeInViewport();
+  await expect(page.getByRole("button", { name: "Save" })).toBeInViewport({ ratio: 1 });
+  await pressButton(page, "Save");
+  await expect(getItemRow(page, "A")).toContainText("Car 7");
+});

@@ -1,8 +1,8 @@
-import { uploadRecords } from "../dev/demo/apiAccount";
-import { createPackingItems, createTrip } from "../dev/demo/factories";
 import { getTextbox, openTab, openTrip, pressButton, signIn } from "./support/actions";
 import { createMousePointer } from "./support/drag";
 import { expect, test } from "./support/fixtures";
+import { uploadRecords } from "../dev/demo/apiAccount";
+import { createPackingItems, createTrip } from "../dev/demo/factories";
 
 test.beforeEach(async ({ page, account }) => {
   const trip = createTrip({ name: "Thailand" });
@@ -44,6 +44,13 @@ test("a swipe deletes an item, and Undo restores it", async ({ page }) => {
   await expect(page.getByText("0/3 packed")).toBeVisible();
   await pressButton(page, "Undo");
   await expect(page.getByText("0/4 packed")).toBeVisible();
+});
+
+test("every row can be checked after a swipe has deleted an item", async ({ page }) => {
+  await createMousePointer(page).swipeFrom(page.getByRole("checkbox", { name: "Hat" }), -110, "x");
+  await pressButton(page, "Delete");
+  await pressButton(page, "Undo");
+  await expect(page.getByRole("checkbox", { disabled: false })).toHaveCount(4);
 });
 
 test.describe("Copy from trip", () => {

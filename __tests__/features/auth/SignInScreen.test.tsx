@@ -2,7 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { createErrorResponse } from "../../../dev/fakes/createFakeApi";
 import { createTestDevice } from "../../support/createTestDevice";
-import { enterText, pressButton, renderApp, restartApp } from "../../support/renderApp";
+import {
+  enterText,
+  pressButton,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+} from "../../support/renderApp";
 
 const CREDENTIALS = { email: "you@example.com", password: "correct horse battery" };
 
@@ -95,4 +101,21 @@ it("discards a keychain token that has no local user", async () => {
   await device.tokenStorage.writeToken("token-of-a-previous-installation");
   await renderApp(device);
   expect(await device.tokenStorage.readToken()).toBeNull();
+});
+
+it("opens the local data when the token cannot be read", async () => {
+  const device = await renderSignedInApp();
+  device.tokenStorage.readToken = () => Promise.reject(new Error("decryption failed"));
+  await restartApp(device);
+  expect(await screen.findByText("Plan your first trip")).toBeOnTheScreen();
+});
+
+it("gives the sign-in request a timeout of 10 s", async () => {
+  const { fakeApi } = await renderWithExistingAccount();
+  const sendRequest = jest.spyOn(fakeApi.httpClient, "request");
+  await enterCredentials();
+  await pressButton("Sign in");
+  expect(sendRequest).toHaveBeenCalledWith(
+    expect.objectContaining({ url: "/auth/login", timeout: 10_000 }),
+  );
 });

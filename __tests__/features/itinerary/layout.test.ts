@@ -33,7 +33,11 @@ it.each([
   [{ fontScale: 1.5 }, 2],
 ])("gives a title with metrics %j a line count of %i", (overrides, expected) => {
   const item = createItineraryItem({ title: "Cycle to the beach at dawn" });
-  expect(calculateItemRowSize(item, false, { ...METRICS, ...overrides }).titleLineCount).toBe(
-    expected,
-  );
+  expect(
+    calculateItemRowSize(
+      item,
+      { isUnscheduled: false, isNext: false },
+      { ...METRICS, ...overrides },
+    ).titleLineCount,
+  ).toBe(expected);
 });

@@ -127,6 +127,14 @@ describe("Copy from trip", () => {
     expect(screen.getByText("No other lists yet")).toBeOnTheScreen();
   });
 
+  it("is reverted by one Undo", async () => {
+    await openPacking(createPackingItems(["Socks", "Hat"], { tripId: otherTrip.id }));
+    await pressButton("Copy from trip");
+    await pressButton("Peru");
+    await pressButton("Undo");
+    expect(getItemNames()).toEqual([]);
+  });
+
   it("skips only an item whose name and category are already listed", async () => {
     await openPacking([
       createPackingItem(),

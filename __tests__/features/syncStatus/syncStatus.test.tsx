@@ -65,7 +65,7 @@ it("shows a banner after 5 failed attempts, until Retry succeeds", async () => {
 
 it("names a change that the server rejected", async () => {
   await addItemWithHandler(() => createErrorResponse(404, "not_found"));
-  expect(screen.getByText(/Your changes to “Night market” weren't saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/This affects “Night market”/)).toBeOnTheScreen();
 });
 
 it.each([

@@ -139,3 +139,17 @@ it("closes with a message when another device deletes the trip", async () => {
   expect(screen.getByText("That trip has been deleted")).toBeOnTheScreen();
   expect(screen.getByText("Plan your first trip")).toBeOnTheScreen();
 });
+
+it("reverts the dates and the items, but not the name, on Undo after Move plans too", async () => {
+  const device = await openTripEditor({}, [createItineraryItem({ date: "2027-03-02" })]);
+  await enterText("Trip name", "Laos");
+  await setDate("Start date", "3 March");
+  await setDate("End date", "7 March");
+  await pressButton("Save");
+  await pressButton("Move plans too");
+  await pressButton("Undo");
+  expect(listSentRecords(device).slice(-2)).toMatchObject([
+    { date: "2027-03-02" },
+    { name: "Laos", startDate: "2027-03-01" },
+  ]);
+});

@@ -73,6 +73,13 @@ it("retries by itself after the backoff delay", async () => {
   expect(await device.readQueue()).toMatchObject([{ attempts: 2 }]);
 });
 
+it("does not bypass the backoff delay for a new write", async () => {
+  const device = await pushItemWithResponse(SERVER_ERROR);
+  device.engine.handleChangesQueued(1);
+  await new Promise(setImmediate);
+  expect(await device.readQueue()).toMatchObject([{ attempts: 1 }]);
+});
+
 it("is stalled from the fifth failed attempt", async () => {
   const { engine } = await pushItemWithResponse(SERVER_ERROR);
   const stalledStates = [];

@@ -67,3 +67,20 @@ it("never reverts an edit made while the pull was in flight", async () => {
   await device.engine.requestSync();
   expect(await device.readItems()).toMatchObject([{ title: "Edited" }]);
 });
+
+it("does not mistake a response that is handled late for clock skew", async () => {
+  const device = await startSyncEngine({ itineraryItem: [item] });
+  device.fakeApi.handlers["GET /sync"] = () => {
+    const response = createSyncResponse(device.clock);
+    device.clock.advanceTime(3_600_000);
+    return response;
+  };
+  await device.engine.requestSync();
+  await device.storeChanges({
+    entity: "itineraryItem",
+    op: "update",
+    record: item,
+    fields: { title: "Edited" },
+  });
+  expect(await device.readItems()).toMatchObject([{ updatedAt: "2027-01-09T11:00:00.000Z" }]);
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +10,7 @@ import { RouteCover } from "@/shared/ui/cover/RouteCover";
 import { IconButton } from "@/shared/ui/IconButton";
 import { LightStatusBar } from "@/shared/ui/LightStatusBar";
 import { Text } from "@/shared/ui/Text";
+import { clampValue } from "@/shared/utils/collections";
 
 import { CredentialsForm } from "./CredentialsForm";
 
@@ -22,7 +23,11 @@ const COVER_ROUTE = [
   { lat: 28.6, lon: 77.2 },
   { lat: 27.7, lon: 85.3 },
 ];
-const COVER_HEIGHT_RATIO = 0.38;
+const PALETTE = getCoverPalette(0);
+/** The cover takes what the form leaves, so that "Create an account" is in view on a short screen. */
+const FORM_HEIGHT = 440;
+const MIN_COVER_HEIGHT = 120;
+const MAX_COVER_HEIGHT = 330;
 /** Keeps the submit button above the keyboard while the password field has focus. */
 const KEYBOARD_OFFSET = 140;
 
@@ -31,20 +36,29 @@ export function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const hasExpiredSession = useCurrentUser() !== null;
+  // The light status bar needs a dark background once the cover has scrolled away.
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <View className="flex-1 bg-background">
       <LightStatusBar />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         bounces={false}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + 16 }}
       >
         <View
           className="justify-end px-gutter pb-5"
-          style={{ height: height * COVER_HEIGHT_RATIO }}
+          style={{
+            height: clampValue(
+              height - insets.bottom - FORM_HEIGHT,
+              insets.top + MIN_COVER_HEIGHT,
+              MAX_COVER_HEIGHT,
+            ),
+          }}
         >
-          <RouteCover route={COVER_ROUTE} palette={getCoverPalette(0)} layoutName="signIn" />
+          <RouteCover route={COVER_ROUTE} palette={PALETTE} layoutName="signIn" />
           {hasExpiredSession && (
             <View className="absolute right-4" style={{ top: insets.top + 8 }}>
               <IconButton
@@ -65,6 +79,12 @@ export function SignInScreen(): ReactElement {
         </View>
         <CredentialsForm />
       </KeyboardAwareScrollView>
+      {isScrolled && (
+        <View
+          className="absolute inset-x-0 top-0"
+          style={{ height: insets.top, backgroundColor: PALETTE.water }}
+        />
+      )}
     </View>
   );
 }

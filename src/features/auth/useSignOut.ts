@@ -12,8 +12,9 @@ export function useSignOut(): { signOut: () => void; isSigningOut: boolean } {
 
   const endSession = useMutation({
     async mutationFn() {
-      // Signing out must work offline. A session that was not revoked expires on the server.
-      await Promise.allSettled([requestLogout(api)]);
+      // Not awaited, so that no edit can be made between the confirmation and the clearing. A
+      // session that is not revoked expires on the server.
+      requestLogout(api).catch(() => {});
       await session.clear();
     },
     throwOnError: true,

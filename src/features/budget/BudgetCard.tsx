@@ -48,7 +48,7 @@ export function BudgetCard({ trip, spent, onSetBudget }: Props): ReactElement {
           text={formatAmount(remaining)}
           color={level === "danger" ? "danger" : "text"}
         />
-        <View className="items-end gap-1">
+        <View className="items-start gap-1">
           {level === "danger" && <Badge tone="danger" icon="alert-circle" label="Over budget" />}
           {level === "warning" && (
             <Badge

@@ -14,9 +14,7 @@ import { PostcardStack } from "./PostcardStack";
 export function DashboardEmptyState({ onNewTrip }: { onNewTrip: () => void }): ReactElement {
   const { syncEngine } = useRuntime();
   const hasCompletedPull = useSyncStatus((status) => status.hasCompletedPull);
-  const isDownloading = useSyncStatus(
-    (status) => status.isRunning || (status.isOnline && status.failure === null),
-  );
+  const isDownloading = useSyncStatus((status) => status.isOnline && status.failure === null);
 
   if (!hasCompletedPull && isDownloading) {
     return (

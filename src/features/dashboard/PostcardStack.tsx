@@ -8,7 +8,7 @@ import { RouteCover } from "@/shared/ui/cover/RouteCover";
 const POSTCARDS = [
   {
     paletteIndex: 1,
-    transform: [{ translateX: -84 }, { translateY: 22 }, { rotate: "-11deg" }],
+    transform: [{ translateX: -70 }, { translateY: 22 }, { rotate: "-11deg" }],
     route: [
       { lat: -12.0, lon: -77.0 },
       { lat: -14.1, lon: -75.7 },
@@ -18,7 +18,7 @@ const POSTCARDS = [
   },
   {
     paletteIndex: 2,
-    transform: [{ translateX: 84 }, { translateY: 22 }, { rotate: "10deg" }],
+    transform: [{ translateX: 70 }, { translateY: 22 }, { rotate: "10deg" }],
     route: [
       { lat: 45.8, lon: 16.0 },
       { lat: 43.9, lon: 18.4 },

@@ -22,8 +22,7 @@ function buildSectionRows(title: string, trips: Trip[]): Row[] {
 export function TripList({ trips }: { trips: Trip[] }): ReactElement {
   const today = useToday();
   const refreshControl = useSyncRefreshControl();
-  const { ongoing, upcoming, past } = groupTrips(trips, today);
-  const upNextTrip = ongoing[0] ?? upcoming[0];
+  const { ongoing, upcoming, past, currentTrip } = groupTrips(trips, today);
 
   return (
     <FlashList
@@ -42,10 +41,10 @@ export function TripList({ trips }: { trips: Trip[] }): ReactElement {
         )
       }
       ListHeaderComponent={
-        upNextTrip && (
+        currentTrip && (
           <View className="-mt-2 pb-2.5">
             <SectionLabel title="Up next" />
-            <UpNextCard trip={upNextTrip} today={today} />
+            <UpNextCard trip={currentTrip} today={today} />
           </View>
         )
       }

@@ -18,7 +18,7 @@ import { buildItineraryLayout, type ItineraryRow } from "./buildItineraryLayout"
 import { DAY_STRIP_HEIGHT, DayStrip } from "./DayStrip";
 import { ItemEditorSheet } from "./ItemEditorSheet";
 import { renderItineraryRow } from "./renderItineraryRow";
-import { findNextTimedItem } from "./sortDayItems";
+import { findNextTimedItem, selectItemsByDate } from "./sortDayItems";
 import { useItemActions } from "./useItemActions";
 import { useOpenDayMenu } from "./useOpenDayMenu";
 import { useRowMetrics } from "./useRowMetrics";
@@ -49,13 +49,19 @@ export const ItineraryTab = memo(function ItineraryTab({
 
   const { startDate, endDate } = trip;
   const dates = useMemo(() => listDates({ startDate, endDate }), [startDate, endDate]);
+  const nextItemId = useMemo(
+    () =>
+      dates.includes(today)
+        ? findNextTimedItem(selectItemsByDate(items, today), currentTime)?.id
+        : undefined,
+    [dates, items, today, currentTime],
+  );
   const { sections, rows } = useMemo(
-    () => buildItineraryLayout(dates, items, metrics),
-    [dates, items, metrics],
+    () => buildItineraryLayout(dates, items, metrics, nextItemId),
+    [dates, items, metrics, nextItemId],
   );
   const unscheduledSection = sections.at(-1)!;
   const todayIndex = dates.indexOf(today);
-  const nextItemId = findNextTimedItem(sections[todayIndex]?.items ?? [], currentTime)?.id;
 
   const [activeIndex, setActiveIndex] = useState(Math.max(todayIndex, 0));
   const activeSection = sections[activeIndex] ?? unscheduledSection;

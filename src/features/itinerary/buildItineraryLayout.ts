@@ -55,6 +55,7 @@ export function buildItineraryLayout(
   dates: readonly string[],
   items: readonly ItineraryItem[],
   metrics: RowMetrics,
+  nextItemId?: string,
 ): ItineraryLayout {
   const sections: ItineraryLayout["sections"] = [];
   const rows: ItineraryRow[] = [];
@@ -91,7 +92,11 @@ export function buildItineraryLayout(
       });
     }
     section.items.forEach((item, index) => {
-      const { height, titleLineCount } = calculateItemRowSize(item, isUnscheduled, metrics);
+      const { height, titleLineCount } = calculateItemRowSize(
+        item,
+        { isUnscheduled, isNext: item.id === nextItemId },
+        metrics,
+      );
       const isLast = index === section.items.length - 1;
       appendRow({
         type: "item",

@@ -8,7 +8,8 @@ const ITEM_VERTICAL_PADDING = 23;
 const MIN_ITEM_HEIGHT = 52;
 /** Screen gutters, card borders, left padding and the drag handle. */
 const ITEM_HORIZONTAL_SPACE = 110;
-const BADGE_WIDTH = 92;
+const FORMER_DATE_BADGE_WIDTH = 92;
+const NEXT_BADGE_WIDTH = 54;
 
 export type RowMetrics = { listWidth: number; fontScale: number; timeColumnWidth: number };
 export type ItemRowSize = { height: number; titleLineCount: number };
@@ -30,7 +31,7 @@ export function calculateEmptyRowHeight({ fontScale }: RowMetrics): number {
 
 export function calculateItemRowSize(
   item: ItineraryItem,
-  isUnscheduled: boolean,
+  { isUnscheduled, isNext }: { isUnscheduled: boolean; isNext: boolean },
   metrics: RowMetrics,
 ): ItemRowSize {
   const { listWidth, fontScale, timeColumnWidth } = metrics;
@@ -38,7 +39,8 @@ export function calculateItemRowSize(
     listWidth -
     ITEM_HORIZONTAL_SPACE -
     (hasTimeColumn(item, isUnscheduled) ? timeColumnWidth : 0) -
-    (isUnscheduled && item.date !== null ? BADGE_WIDTH : 0);
+    (isUnscheduled && item.date !== null ? FORMER_DATE_BADGE_WIDTH : 0) -
+    (isNext ? NEXT_BADGE_WIDTH : 0);
   const titleLineCount = estimateTitleWidth(item.title) * fontScale > titleWidth ? 2 : 1;
   const subtitleHeight = item.placeName || item.note ? SUBTITLE_LINE_HEIGHT : 0;
   const textHeight = (titleLineCount * TITLE_LINE_HEIGHT + subtitleHeight) * fontScale;

@@ -41,9 +41,7 @@ export const PackingItemRow = memo(function PackingItemRow({
 
   return (
     <View testID="packing-item">
-      {/* The key closes the row when the list recycles it for another item. */}
       <Swipeable
-        key={item.id}
         overshootRight={false}
         onSwipeableOpenStartDrag={() => setIsSwiped(true)}
         onSwipeableClose={() => setIsSwiped(false)}

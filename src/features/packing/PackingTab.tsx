@@ -52,7 +52,14 @@ export function PackingTab({ trip, items }: { trip: Trip; items: PackingItem[] }
 
   const renderItem = useCallback(
     (item: PackingItem) => (
-      <PackingItemRow item={item} onToggle={toggleItem} onEdit={editItem} onDelete={deleteItem} />
+      // The key resets the swipe state when the list recycles the row for another item.
+      <PackingItemRow
+        key={item.id}
+        item={item}
+        onToggle={toggleItem}
+        onEdit={editItem}
+        onDelete={deleteItem}
+      />
     ),
     [toggleItem, editItem, deleteItem],
   );

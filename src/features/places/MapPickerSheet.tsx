@@ -55,6 +55,7 @@ export function MapPickerSheet({
         <>
           <View className="flex-1 overflow-hidden border-y border-border bg-surface-muted">
             <MapView
+              areTilesOptional
               targetRegion={targetRegion}
               onRegionChange={setRegion}
               onLongPress={(position) => moveToRegion({ ...region, ...position })}
@@ -72,7 +73,7 @@ export function MapPickerSheet({
                   ? "Zoom in to place the pin exactly"
                   : "Move the map to place the pin"}
               </Text>
-              <Text variant="mono" aria-live="polite" className="mb-2.5 text-center">
+              <Text variant="mono" className="mb-2.5 text-center">
                 {formatPosition(region)}
               </Text>
               <Button

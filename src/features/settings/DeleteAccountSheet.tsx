@@ -1,7 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 
+import { hasErrorCode } from "@/shared/api/ApiError";
 import { useRuntime } from "@/shared/RuntimeContext";
+import { Banner } from "@/shared/ui/Banner";
 import { Button } from "@/shared/ui/Button";
 import { LabelledInput } from "@/shared/ui/form/TextField";
 import { Sheet } from "@/shared/ui/overlay/Sheet";
@@ -47,7 +49,11 @@ export function DeleteAccountSheet(): ReactElement {
           autoCorrect={false}
           returnKeyType="done"
         />
-        {isConfirmed && <RequestErrorBanner error={error} onRetry={mutate} />}
+        {hasErrorCode(error, "invalid_session") ? (
+          <Banner message="Sign in again to do this. If the account is already deleted, sign out to clear this phone." />
+        ) : (
+          isConfirmed && <RequestErrorBanner error={error} onRetry={mutate} />
+        )}
       </ScrollBody>
     </Sheet>
   );

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import type { ReactElement } from "react";
 
 import { hasErrorCode } from "@/shared/api/ApiError";
 import type { LocationFailure } from "@/shared/device/DeviceServices";
@@ -16,7 +15,6 @@ const LOCATION_MESSAGES: Record<LocationFailure, string> = {
 export function LocationBanner({ failure }: { failure: LocationFailure }): ReactElement {
   const { location } = useRuntime().services;
   const message = LOCATION_MESSAGES[failure];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <Banner
       tone="warning"

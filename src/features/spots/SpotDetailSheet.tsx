@@ -76,7 +76,7 @@ function SpotSummary({ spot, origin }: { spot: Spot; origin: Position | null }):
   return (
     <View className="flex-1 flex-row items-center gap-3">
       <IconTile name={SPOT_CATEGORIES[spot.category].icon} />
-      <Text variant="label" color="textMuted" className="flex-1">
+      <Text variant="mono" color="textMuted" className="flex-1">
         {formatSpotSummary(spot, distanceMetres)}
       </Text>
     </View>

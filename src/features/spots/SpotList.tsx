@@ -1,14 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useMemo } from "react";
-import { RefreshControl, View } from "react-native";
+import { View } from "react-native";
 
 import type { Spot } from "@/shared/api/types";
-import { useThemeColors } from "@/shared/theme/colors";
 import { EmptyState } from "@/shared/ui/EmptyState";
 import { FLOATING_AREA_CLEARANCE } from "@/shared/ui/FloatingArea";
 import { SectionLabel } from "@/shared/ui/SectionLabel";
 import { SkeletonRows } from "@/shared/ui/SkeletonRows";
+import { useRefreshControl } from "@/shared/ui/useRefreshControl";
 import { calculateDistanceMetres, type Position } from "@/shared/utils/geo";
 
 import type { EmptyAreaDescription } from "./describeEmptyArea";
@@ -25,8 +24,7 @@ type Props = {
 /** The spots sorted by distance from `center`. */
 export function SpotList({ spotsState, center, emptyArea, onOpenSpot }: Props): ReactElement {
   const { spots, isLoading, error, refresh } = spotsState;
-  const colors = useThemeColors();
-  const manualRefresh = useMutation({ mutationFn: refresh });
+  const refreshControl = useRefreshControl(refresh);
   const rows = useMemo(
     () =>
       spots
@@ -56,15 +54,7 @@ export function SpotList({ spotsState, center, emptyArea, onOpenSpot }: Props): 
         <View>{(rows.length > 0 || isLoading) && <SectionLabel title="Nearest first" />}</View>
       }
       ListEmptyComponent={renderEmptyList()}
-      refreshControl={
-        <RefreshControl
-          refreshing={manualRefresh.isPending}
-          onRefresh={() => manualRefresh.mutate()}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: FLOATING_AREA_CLEARANCE }}
     />

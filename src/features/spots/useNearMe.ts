@@ -4,7 +4,7 @@ import type { LocationFailure } from "@/shared/device/DeviceServices";
 import { useRuntime } from "@/shared/RuntimeContext";
 import { createRegion, MAP_SPANS, type MapRegion, type Position } from "@/shared/utils/geo";
 
-export const LOCATION_HINT_DURATION_MS = 20_000;
+const LOCATION_HINT_DURATION_MS = 20_000;
 
 type NearMe = {
   /** Held only in memory. */

@@ -15,6 +15,6 @@ export function useSortedTrips(): SortedTrips | undefined {
   const trips = useTrips();
   const today = useToday();
   if (!trips) return undefined;
-  const { ongoing, upcoming, past } = groupTrips(trips, today);
-  return { trips: [...ongoing, ...upcoming, ...past], currentTrip: ongoing[0] ?? upcoming[0] };
+  const { ongoing, upcoming, past, currentTrip } = groupTrips(trips, today);
+  return { trips: [...ongoing, ...upcoming, ...past], currentTrip };
 }

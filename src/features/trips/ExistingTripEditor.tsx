@@ -28,29 +28,44 @@ export function ExistingTripEditor({ trip, items }: Props): ReactElement {
     selectExpensesWithoutRate(expenses, trip.currency).length > 0;
 
   async function saveTrip(edited: TripFields): Promise<void> {
-    const fields = pickEditedFields(original, edited);
-    const updated = { ...trip, ...fields };
-    const tripChange: RecordChange = { entity: "trip", op: "update", record: trip, fields };
+    const { startDate, endDate, ...otherFields } = pickEditedFields(original, edited);
+    const otherChange: RecordChange = {
+      entity: "trip",
+      op: "update",
+      record: trip,
+      fields: otherFields,
+    };
+    if (startDate === undefined || endDate === undefined)
+      return setIsSaved(await commitChanges([otherChange]));
 
-    async function saveWithoutShift(): Promise<void> {
-      const itemCount = countNewlyUnscheduledItems(items, trip, updated);
-      const message =
-        itemCount > 0 ? `${formatCount(itemCount, "plan")} moved to Unscheduled` : "Dates changed";
-      setIsSaved(await commitChanges([tripChange], "startDate" in fields ? message : undefined));
+    const dates = { startDate, endDate };
+    // The dates are committed separately, so that Undo reverts only what its message names.
+    async function saveWithDates(itemChanges: RecordChange[], undoMessage: string): Promise<void> {
+      const dateChange: RecordChange = {
+        entity: "trip",
+        op: "update",
+        record: trip,
+        fields: dates,
+      };
+      setIsSaved(
+        (await commitChanges([otherChange])) &&
+          (await commitChanges([dateChange, ...itemChanges], undoMessage)),
+      );
     }
 
-    const dayOffset = getCommonDayOffset(trip, updated);
+    const itemCount = countNewlyUnscheduledItems(items, trip, dates);
+    const saveWithoutShift = (): Promise<void> =>
+      saveWithDates(
+        [],
+        itemCount > 0 ? `${formatCount(itemCount, "plan")} moved to Unscheduled` : "Dates changed",
+      );
+
+    const dayOffset = getCommonDayOffset(trip, dates);
     if (dayOffset === 0 || items.every((item) => item.date === null)) return saveWithoutShift();
 
     const shiftText = `${formatCount(Math.abs(dayOffset), "day")} ${dayOffset > 0 ? "later" : "earlier"}`;
-    async function saveWithShift(): Promise<void> {
-      setIsSaved(
-        await commitChanges(
-          [tripChange, ...shiftItemDates(items, dayOffset)],
-          `Trip and plans moved ${shiftText}`,
-        ),
-      );
-    }
+    const saveWithShift = (): Promise<void> =>
+      saveWithDates(shiftItemDates(items, dayOffset), `Trip and plans moved ${shiftText}`);
     openOverlay(
       <Dialog
         title="Move your plans too?"

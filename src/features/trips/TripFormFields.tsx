@@ -12,6 +12,7 @@ import { TextField } from "@/shared/ui/form/TextField";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { listCountryCurrencies } from "@/shared/utils/currencies";
 import { formatDate } from "@/shared/utils/formatDates";
+import { formatMoneyWithCode } from "@/shared/utils/formatMoney";
 import { useToday } from "@/shared/utils/useClock";
 
 import { suggestTripName } from "./destinationNames";
@@ -79,7 +80,6 @@ export function DateFields({ form }: Props): ReactElement {
     return (
       <PickerField
         label={label}
-        icon="calendar-outline"
         value={range[name] ? formatDate(range[name], today) : null}
         isInvalid={messages[name] !== undefined}
         onPress={() => openOverlay(calendar)}
@@ -124,7 +124,7 @@ export function MoneyFields({ form }: Props): ReactElement {
     );
   }
 
-  const isBudgetCleared = Boolean(saved?.budget) && currency !== saved?.currency && budget === "";
+  const isBudgetCleared = !!saved?.budget && currency !== saved.currency && budget === "";
   return (
     <>
       <FieldRow error={errors.budget?.message}>
@@ -147,7 +147,7 @@ export function MoneyFields({ form }: Props): ReactElement {
       {isBudgetCleared && (
         <Banner
           tone="warning"
-          message={`Your budget was ${saved?.budget} ${saved?.currency}. Enter it again in ${currency}.`}
+          message={`Your budget was ${formatMoneyWithCode(saved.budget!, saved.currency!)}. Enter it again in ${currency}.`}
         />
       )}
     </>

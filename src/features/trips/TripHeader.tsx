@@ -99,6 +99,7 @@ function CoverTitle({ trip }: { trip: Trip }): ReactElement {
       <Text
         {...textProps}
         variant="label"
+        style={{ letterSpacing: 0.4 }}
       >{`${formatDateRange(trip, today)} · ${formatCount(countDays(trip), "day")}`}</Text>
       <Text
         {...textProps}

@@ -2,7 +2,7 @@ import type { ItineraryItem, Trip } from "@/shared/sync/entities";
 import { pickChangedFields, pickGroupIfChanged } from "@/shared/sync/recordChanges";
 import { type DateRange, getDayOffset, isDateInRange } from "@/shared/utils/dates";
 
-type TripFields = Omit<Trip, "id">;
+import type { TripFields } from "./tripFormSchema";
 
 /** Returns only what was edited, so that another device's edits to other fields remain. */
 export function pickEditedFields(original: Trip, edited: TripFields): Partial<TripFields> {

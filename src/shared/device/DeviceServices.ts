@@ -66,6 +66,8 @@ export type MapViewProps = {
   markers?: MapMarker[];
   /** The height that controls cover at the top and the bottom. Attribution stays clear of it. */
   verticalPadding?: number;
+  /** Whether a map that works but has drawn no tiles, as when offline, counts as loaded. */
+  areTilesOptional?: boolean;
   /** Called when the map has stopped moving. */
   onRegionChange: (region: MapRegion) => void;
   onLongPress: (position: Position) => void;

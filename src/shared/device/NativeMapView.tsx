@@ -47,6 +47,7 @@ function PlatformMap({
   targetRegion,
   markers = [],
   verticalPadding = 0,
+  areTilesOptional = false,
   onRegionChange,
   onLongPress,
   onLoadFailure,
@@ -60,7 +61,7 @@ function PlatformMap({
   const [hasDrawnTiles, setHasDrawnTiles] = useState(false);
   const [lastRegion, setLastRegion] = useState<Region | null>(null);
   // Apple Maps never calls `onMapLoaded`.
-  const isLoaded = Platform.OS === "android" ? hasDrawnTiles : isReady;
+  const isLoaded = Platform.OS === "android" && !areTilesOptional ? hasDrawnTiles : isReady;
 
   // Each move restarts the timeout, because Android reports no load while the map keeps moving.
   useEffect(() => {

@@ -1,4 +1,3 @@
-import { addEventListener } from "@react-native-community/netinfo";
 import { create as createHttpClient } from "axios";
 import { fetch as fetchStream } from "expo/fetch";
 import * as Haptics from "expo-haptics";
@@ -12,6 +11,7 @@ import { NativeMapView } from "./NativeMapView";
 import { NativeTimePicker } from "./NativeTimePicker";
 import { openExpoSqlConnection } from "./openExpoSqlConnection";
 import { parseApiUrl } from "./parseApiUrl";
+import { phoneConnectivity } from "./phoneConnectivity";
 import { phoneFileSharing } from "./phoneFileSharing";
 import { systemClock } from "./systemClock";
 
@@ -41,10 +41,7 @@ export function createPhoneServices(): DeviceServices {
   const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isHttpAllowed: __DEV__ });
   return {
     clock: systemClock,
-    connectivity: {
-      // An unknown state counts as online, so that requests are attempted.
-      subscribe: (listener) => addEventListener((state) => listener(state.isConnected !== false)),
-    },
+    connectivity: phoneConnectivity,
     httpClient: createHttpClient({ baseURL: apiUrl }),
     fetchStream,
     fileSharing: phoneFileSharing,

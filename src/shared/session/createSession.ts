@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { AuthResponse, User } from "@/shared/api/types";
@@ -45,7 +46,9 @@ export function createSession({
       await tokenStorage.deleteToken();
       return;
     }
-    store.setState({ user: stored.user, token: await tokenStorage.readToken() });
+    // A token that cannot be decrypted must not block the local data.
+    const token = await tokenStorage.readToken().catch(() => null);
+    store.setState({ user: stored.user, token });
     await syncEngine.start();
   }
 
@@ -80,6 +83,8 @@ export function createSession({
 
   async function clearStoredData(): Promise<void> {
     await database.runTransaction(deleteAllRows);
+    // The write-ahead log still holds the deleted rows.
+    await database.runQuery((executor) => executor.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`));
     await tokenStorage.deleteToken();
     onDataCleared();
   }

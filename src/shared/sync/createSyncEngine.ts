@@ -100,6 +100,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       statusStore.setState({ failure: "unauthorized" });
       return;
     }
+    if (!(error instanceof ApiError)) console.warn("sync failed outside a request", error);
     failureCount += 1;
     statusStore.setState({ failure: error instanceof ApiError ? "unreachable" : "storage" });
     cancelRetry = clock.scheduleCallback(
@@ -133,7 +134,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     statusStore.setState((status) => ({
       pendingChangeCount: status.pendingChangeCount + changeCount,
     }));
-    void requestSync();
+    // After a failure a retry is already scheduled, and a write must not bypass its backoff.
+    if (statusStore.getState().failure === null) void requestSync();
   }
 
   async function start(): Promise<void> {

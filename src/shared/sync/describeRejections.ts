@@ -1,3 +1,4 @@
+import { formatMoneyWithCode } from "@/shared/utils/formatMoney";
 import { formatCount } from "@/shared/utils/text";
 
 import type { RecordTypes } from "./entities";
@@ -16,7 +17,7 @@ function getRecordName({ entity, payload }: RejectedChange): string {
       return `“${(record as RecordTypes[typeof entity]).name}”`;
     case "expense": {
       const { amount, currency } = record as RecordTypes[typeof entity];
-      return `an expense of ${amount} ${currency}`;
+      return `an expense of ${formatMoneyWithCode(amount, currency)}`;
     }
   }
 }
@@ -26,5 +27,5 @@ export function describeRejections(rejections: readonly RejectedChange[]): strin
   const names = rejections.slice(0, MAX_NAMED_RECORD_COUNT).map(getRecordName).join(", ");
   const otherCount = rejections.length - MAX_NAMED_RECORD_COUNT;
   const others = otherCount > 0 ? ` and ${formatCount(otherCount, "other")}` : "";
-  return `Your changes to ${names}${others} weren't saved. The trip may have been deleted on another device.`;
+  return `This affects ${names}${others}. The trip may have been deleted on another device.`;
 }

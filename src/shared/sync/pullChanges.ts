@@ -2,6 +2,7 @@ import { hasErrorCode } from "@/shared/api/ApiError";
 import type { ApiSchemas } from "@/shared/api/types";
 import type { QueryExecutor } from "@/shared/db/openDatabase";
 import { account, pendingChanges, rejectedChanges } from "@/shared/db/schema";
+import { clampValue } from "@/shared/utils/collections";
 
 import { ENTITIES, ENTITY_DEFINITIONS } from "./entities";
 import { countPendingChanges, enqueueStates } from "./pendingChangeQueue";
@@ -16,9 +17,12 @@ import {
 } from "./recordStates";
 import type { SyncContext } from "./SyncContext";
 
+/** A full page is several hundred kilobytes, and the timeout covers its whole transfer. */
+const PAGE_TIMEOUT_MS = 60_000;
+
 type SyncPage = ApiSchemas["SyncPage"];
-type SyncPosition = { syncCursor: number; syncEpoch: string | null };
-type Download = { states: RecordState[]; position: SyncPosition; serverClockOffsetMs: number };
+type SyncPosition = { syncCursor: number; syncEpoch: string | null; serverClockOffsetMs: number };
+type Download = { states: RecordState[]; position: SyncPosition };
 
 export type RejectedChange = typeof rejectedChanges.$inferSelect;
 
@@ -50,14 +54,27 @@ async function downloadAllPages(
   let position = start;
   for (;;) {
     const params = { cursor: position.syncCursor, epoch: position.syncEpoch };
-    const page = await api.sendRequest<SyncPage>({ method: "GET", url: "/sync", params, signal });
+    const sentAtMs = clock.getTime();
+    const page = await api.sendRequest<SyncPage>({
+      method: "GET",
+      url: "/sync",
+      params,
+      signal,
+      timeout: PAGE_TIMEOUT_MS,
+    });
+    // The server read its clock at some point during the request. The stored offset changes only if
+    // it contradicts that, so a slow response or a suspended app does not distort it.
+    const serverTimeMs = Date.parse(page.serverTime);
+    const serverClockOffsetMs = clampValue(
+      position.serverClockOffsetMs,
+      serverTimeMs - clock.getTime(),
+      serverTimeMs - sentAtMs,
+    );
+    position = { syncCursor: page.cursor, syncEpoch: page.epoch, serverClockOffsetMs };
+
     // A record that changes during the download appears again, and the later page wins.
     for (const state of listPageStates(page)) statesById.set(state.id, state);
-    position = { syncCursor: page.cursor, syncEpoch: page.epoch };
-    if (!page.hasMore) {
-      const serverClockOffsetMs = Date.parse(page.serverTime) - clock.getTime();
-      return { states: [...statesById.values()], position, serverClockOffsetMs };
-    }
+    if (!page.hasMore) return { states: [...statesById.values()], position };
   }
 }
 
@@ -70,10 +87,10 @@ function listPageStates(page: SyncPage): RecordState[] {
 
 async function applyDownload(
   transaction: QueryExecutor,
-  { states, position, serverClockOffsetMs }: Download,
+  { states, position }: Download,
   isFullDownload: boolean,
 ): Promise<PullResult> {
-  await transaction.update(account).set({ serverClockOffsetMs });
+  await transaction.update(account).set({ serverClockOffsetMs: position.serverClockOffsetMs });
   // The download may be older than a write made while it was in flight.
   if ((await countPendingChanges(transaction)) > 0) return null;
 

@@ -1,4 +1,5 @@
-import { useColorScheme, type ViewStyle } from "react-native";
+import { createContext, useContext } from "react";
+import type { ViewStyle } from "react-native";
 
 import colors from "./colors.json";
 
@@ -8,12 +9,14 @@ export type CoverPalette = { water: string; land: string };
 
 export const COVER_COLORS = colors.cover;
 
-const LIGHT_COLORS: ThemeColors = { ...colors.light, coverText: colors.cover.text };
-const DARK_COLORS: ThemeColors = { ...colors.dark, coverText: colors.cover.text };
+export const LIGHT_COLORS: ThemeColors = { ...colors.light, coverText: colors.cover.text };
+export const DARK_COLORS: ThemeColors = { ...colors.dark, coverText: colors.cover.text };
+
+export const ThemeColorsContext = createContext(LIGHT_COLORS);
 
 /** For props that take a colour value. Styles use the Tailwind classes of the same names. */
 export function useThemeColors(): ThemeColors {
-  return useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
+  return useContext(ThemeColorsContext);
 }
 
 export function getCoverPalette(index: number): CoverPalette {

@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { type Tone, TONE_BACKGROUND_CLASSES } from "./Badge";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 type Props = {
   message: string;
@@ -21,6 +22,7 @@ export function Banner({
   action,
   className,
 }: Props): ReactElement {
+  useAnnouncement(message);
   return (
     <View
       className={clsx(
@@ -30,7 +32,7 @@ export function Banner({
       )}
     >
       <Icon name={icon} color={tone} />
-      <Text role="alert" aria-live="polite" color={tone} className="flex-1 px-2.5 py-3">
+      <Text role="alert" color={tone} className="flex-1 px-2.5 py-3">
         {message}
       </Text>
       {action && (

@@ -17,7 +17,7 @@ export function FloatingButton({ label, onPress, isLabelVisible = false }: Props
       onPress={() => onPress()}
       style={useShadowStyle()}
       className={clsx(
-        "min-h-14 min-w-14 flex-row items-center justify-center gap-2 self-end rounded-full bg-primary active:opacity-80",
+        "min-h-[60px] min-w-[60px] flex-row items-center justify-center gap-2 self-end rounded-full border-2 border-background bg-primary active:opacity-80",
         isLabelVisible && "px-5",
       )}
     >

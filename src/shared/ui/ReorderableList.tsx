@@ -84,9 +84,8 @@ export function ReorderableList<Row extends ReorderableRow>({
 
   function handleDragEnd({ from, to }: DragEndParams<Row>): void {
     setRowsAtDragStart(null);
-    if (from === to) return;
     playHapticEffect("drop");
-    const isExactDrop = onDrop({ rows: visibleRows, fromIndex: from, toIndex: to });
+    const isExactDrop = from !== to && onDrop({ rows: visibleRows, fromIndex: from, toIndex: to });
     if (!isExactDrop) setRemountCount((count) => count + 1);
   }
 
@@ -95,7 +94,8 @@ export function ReorderableList<Row extends ReorderableRow>({
       {...listProps}
       ref={listRef}
       data={visibleRows}
-      // The library keeps a row's measured offset and drag translation until the row remounts.
+      // The library resets its drag state only when keys change, and keeps a row's measured offset
+      // and translation until the row remounts.
       keyExtractor={(row) => `${row.key}:${row.offset}:${remountCount}`}
       getItemLayout={(_rows, index) => ({
         index,
@@ -109,8 +109,8 @@ export function ReorderableList<Row extends ReorderableRow>({
       onPlaceholderIndexChange={() => playHapticEffect("selection")}
       onScrollOffsetChange={reportScrollOffset}
       animationConfig={DROP_SPRING}
-      // Restricts the pan gesture to vertical movement, which leaves iOS its back swipe.
-      activationDistance={4}
+      // Until a row is lifted, this must exceed the distance at which native scrolling starts.
+      activationDistance={isDragging ? 1 : 20}
       autoscrollThreshold={56}
       initialNumToRender={14}
       // The lifted row unmounts when it leaves the window, so a drag uses a larger one.

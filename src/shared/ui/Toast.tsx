@@ -1,11 +1,12 @@
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, Pressable, View } from "react-native";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
 import { useRuntime } from "@/shared/RuntimeContext";
 
 import type { ToastContent } from "./createToastStore";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 export function useShowToast(): (toast: ToastContent) => void {
   return useRuntime().toastStore.getState().showToast;
@@ -13,9 +14,7 @@ export function useShowToast(): (toast: ToastContent) => void {
 
 export function Toast(): ReactElement | null {
   const { toast, hideToast } = useStore(useRuntime().toastStore);
-  useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
-  }, [toast]);
+  useAnnouncement(toast?.message);
   if (toast === null) return null;
 
   const { message, onUndo } = toast;

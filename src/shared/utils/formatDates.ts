@@ -7,8 +7,6 @@ const [DEVICE_CALENDAR] = getCalendars();
 
 /** 0 for Sunday to 6 for Saturday. expo-localization counts from 1. */
 export const FIRST_WEEKDAY_INDEX = (DEVICE_CALENDAR.firstWeekday ?? 2) - 1;
-/** Undefined when the device has no such setting, in which case the locale decides. */
-export const USES_24_HOUR_CLOCK = DEVICE_CALENDAR.uses24hourClock ?? undefined;
 
 /** Parses and formats in UTC, so that no value is converted between time zones. */
 function createFormatter(options: Intl.DateTimeFormatOptions): (isoText: string) => string {
@@ -46,10 +44,16 @@ export const formatFullDate = createFormatter({
   year: "numeric",
 });
 
-const formatClockTime = createFormatter({
-  timeStyle: "short",
-  ...(USES_24_HOUR_CLOCK !== undefined && { hourCycle: USES_24_HOUR_CLOCK ? "h23" : "h12" }),
-});
+/** The device's setting, or the locale's convention when it has none. */
+export const USES_24_HOUR_CLOCK =
+  DEVICE_CALENDAR.uses24hourClock ??
+  createFormatter({ hour: "numeric" })("1970-01-01T13:00:00Z").includes("13");
+
+const formatClockTime = createFormatter(
+  USES_24_HOUR_CLOCK
+    ? { hour: "2-digit", minute: "2-digit", hourCycle: "h23" }
+    : { hour: "numeric", minute: "2-digit", hourCycle: "h12" },
+);
 
 export function formatTime(time: string): string {
   return formatClockTime(`1970-01-01T${time}:00Z`);

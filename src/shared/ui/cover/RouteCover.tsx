@@ -4,17 +4,18 @@ import { StyleSheet, View } from "react-native";
 import { Circle, Defs, LinearGradient, Path, Rect, Stop, Svg } from "react-native-svg";
 
 import { COVER_COLORS, type CoverPalette } from "@/shared/theme/colors";
+import type { Position } from "@/shared/utils/geo";
 
 import { COVER_LAYOUTS, type CoverLayoutName } from "./coverLayouts";
-import { type Coordinates, projectRoute, type RouteDrawing } from "./projectRoute";
+import { projectRoute, type RouteDrawing } from "./projectRoute";
 
 const MAX_IDLE_WAIT_MS = 300;
 
-type Props = { route: readonly Coordinates[]; palette: CoverPalette; layoutName: CoverLayoutName };
+type Props = { route: readonly Position[]; palette: CoverPalette; layoutName: CoverLayoutName };
 
 /** Projects when the JavaScript thread is idle, so that a screen's first render never waits. */
 function useRouteDrawing(
-  route: readonly Coordinates[],
+  route: readonly Position[],
   layoutName: CoverLayoutName,
 ): RouteDrawing | undefined {
   return useQuery({

@@ -34,14 +34,14 @@ export const COVER_LAYOUTS = {
   card: {
     width: 350,
     height: 160,
-    routeBox: { left: 160, top: 22, right: 305, bottom: 100 },
+    routeBox: { left: 190, top: 18, right: 305, bottom: 84 },
     markerRadius: 4,
     hasTitleGradient: true,
   },
   header: {
     width: 390,
     height: 220,
-    routeBox: { left: 180, top: 44, right: 305, bottom: 102 },
+    routeBox: { left: 180, top: 36, right: 305, bottom: 86 },
     markerRadius: 4,
     hasTitleGradient: true,
   },

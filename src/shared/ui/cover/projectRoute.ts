@@ -2,6 +2,7 @@ import { geoBounds, geoMercator, geoPath, type GeoProjection } from "d3-geo";
 import { curveCatmullRom, line } from "d3-shape";
 
 import { clampValue } from "@/shared/utils/collections";
+import type { Position } from "@/shared/utils/geo";
 
 import type { CoverLayout } from "./coverLayouts";
 import { type Bounds, selectOutlines } from "./outlines";
@@ -14,13 +15,12 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 
 type Point = [number, number];
 
-export type Coordinates = { lat: number; lon: number };
 export type RouteDrawing = { landPath: string; routePath: string; markers: Point[] };
 
 const buildRoutePath = line().curve(curveCatmullRom);
 
 /** Projects `route` and the land around it to SVG paths. An empty route gives a world view. */
-export function projectRoute(route: readonly Coordinates[], layout: CoverLayout): RouteDrawing {
+export function projectRoute(route: readonly Position[], layout: CoverLayout): RouteDrawing {
   const positions = route.map(({ lat, lon }): Point => [
     lon,
     clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE),

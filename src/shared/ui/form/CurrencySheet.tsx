@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { listCurrencies, searchCurrencies } from "@/shared/utils/currencies";
@@ -22,6 +23,7 @@ type Props = {
 export function CurrencySheet({ selectedCode, suggestedCodes, onSelect }: Props): ReactElement {
   const { close } = useCurrentOverlay();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [query, setQuery] = useState("");
   const currencies = useMemo(() => {
     const getRank = (code: string): number =>
@@ -45,7 +47,10 @@ export function CurrencySheet({ selectedCode, suggestedCodes, onSelect }: Props)
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: insets.bottom + 16 }}
+        contentContainerStyle={{
+          paddingHorizontal: 20,
+          paddingBottom: Math.max(keyboardHeight, insets.bottom) + 16,
+        }}
         ListEmptyComponent={
           <EmptyState
             icon="cash-outline"

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Icon } from "../Icon";
 import { Text } from "../Text";
+import { useAnnouncement } from "../useAnnouncement";
 
 type FieldProps = {
   label: string;
@@ -45,11 +46,12 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <View className="flex-row gap-1.5">
       <Icon name="alert-circle" size={17} color="danger" />
-      <Text role="alert" aria-live="polite" variant="secondary" color="danger" className="flex-1">
+      <Text role="alert" variant="secondary" color="danger" className="flex-1">
         {message}
       </Text>
     </View>

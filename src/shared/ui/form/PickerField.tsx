@@ -49,7 +49,7 @@ export function PickerField({
           {value ?? placeholder}
         </Text>
         {!icon && (
-          <View className="pr-2">
+          <View className="-ml-2 pr-1.5">
             <Icon name="chevron-down" size={16} color="textMuted" />
           </View>
         )}

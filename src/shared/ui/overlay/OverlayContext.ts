@@ -5,6 +5,8 @@ export type CurrentOverlay = {
   close: () => void;
   /** False while another overlay covers this one, and once it is closing. */
   isActive: boolean;
+  /** True once the opening animation has ended. */
+  hasOpened: boolean;
   /** Animates from 0 (hidden) to 1 (fully shown), and back on close. */
   progress: SharedValue<number>;
 };

@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { useStore } from "zustand";
@@ -38,12 +45,15 @@ function OverlayLayer({
 }): ReactElement {
   const { closeOverlays, removeOverlay } = useRuntime().overlayStore.getState();
   const { id, isClosing } = entry;
+  const [hasOpened, setHasOpened] = useState(false);
   const progress = useSharedValue(0);
 
   useEffect(() => {
     progress.set(withTiming(isClosing ? 0 : 1, TRANSITION));
-    if (!isClosing) return;
-    const timeout = setTimeout(() => removeOverlay(id), TRANSITION.duration);
+    const timeout = setTimeout(
+      () => (isClosing ? removeOverlay(id) : setHasOpened(true)),
+      TRANSITION.duration,
+    );
     return () => clearTimeout(timeout);
   }, [id, isClosing, progress, removeOverlay]);
 
@@ -51,7 +61,10 @@ function OverlayLayer({
     Keyboard.dismiss();
     closeOverlays((candidate) => candidate.id === id);
   }, [closeOverlays, id]);
-  const overlay = useMemo(() => ({ close, isActive, progress }), [close, isActive, progress]);
+  const overlay = useMemo(
+    () => ({ close, hasOpened, isActive, progress }),
+    [close, hasOpened, isActive, progress],
+  );
 
   return (
     <View
