@@ -21,7 +21,7 @@ pub struct Config {
     pub database_url: String,
 
     /// Size of this process's PostgreSQL connection pool; one connection listens for events
-    #[arg(long, env, default_value_t = 10, value_parser = clap::value_parser!(u32).range(2..))]
+    #[arg(long, env, default_value_t = 20, value_parser = clap::value_parser!(u32).range(2..))]
     pub database_max_connections: u32,
 
     /// Key that signs session tokens and derives password reset codes; at least 32 bytes
