@@ -1,7 +1,7 @@
 import { uploadRecords } from "../dev/demo/apiAccount";
 import { createItineraryItem, createPackingItems, createTrip } from "../dev/demo/factories";
 import { getTextbox, openTab, openTrip, pressButton, signIn, waitForSync } from "./support/actions";
-import { dropRow, liftRow, measureDistancePast } from "./support/drag";
+import { dropRow, liftRow, measureDistancePast, moveLiftedRow } from "./support/drag";
 import { expect, test } from "./support/fixtures";
 import { addItem, expectSections, getItemRow, openItinerary } from "./support/itinerary";
 
@@ -32,7 +32,7 @@ test("a remote change does not interrupt a drag", async ({ page, account }) => {
     ),
   );
   await expect(page.getByRole("radio", { name: "Unscheduled, 1 plan" })).toBeVisible();
-  await pointer.moveBy(distance);
+  await moveLiftedRow(getItemRow(page, "A"), pointer, distance);
   await dropRow(page, pointer);
 
   await expectSections(page, { "Day 1": ["Remote"], "Day 2": ["B", "A"] });

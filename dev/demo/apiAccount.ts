@@ -6,6 +6,8 @@ import { type ApiClient, createApiClient } from "@/shared/api/createApiClient";
 import type { AuthResponse } from "@/shared/api/types";
 import { type Entity, ENTITY_DEFINITIONS, type RecordTypes } from "@/shared/sync/entities";
 
+const UPLOAD_WORKER_COUNT = 4;
+
 export type Credentials = { email: string; password: string };
 export type ApiAccount = Credentials & AuthResponse & { api: ApiClient };
 
@@ -28,8 +30,13 @@ export async function uploadRecords<Kind extends Entity>(
   entity: Kind,
   records: readonly RecordTypes[Kind][],
 ): Promise<void> {
-  for (const record of records) {
-    const data = { ...record, updatedAt: new Date().toISOString() };
-    await api.sendRequest({ method: "PUT", url: ENTITY_DEFINITIONS[entity].getUrl(data), data });
+  // The workers share one iterator, so each record is sent once.
+  const remainingRecords = records.values();
+  async function runWorker(): Promise<void> {
+    for (const record of remainingRecords) {
+      const data = { ...record, updatedAt: new Date().toISOString() };
+      await api.sendRequest({ method: "PUT", url: ENTITY_DEFINITIONS[entity].getUrl(data), data });
+    }
   }
+  await Promise.all(Array.from({ length: UPLOAD_WORKER_COUNT }, runWorker));
 }

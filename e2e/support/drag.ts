@@ -84,10 +84,17 @@ export async function measureDistancePast(row: Locator, target: Locator) {
     : targetBox.y - rowBox.y;
 }
 
+/** Moves a lifted `row` by `distance`, correcting for the movement that activates the gesture. */
+export async function moveLiftedRow(row: Locator, pointer: Pointer, distance: number) {
+  const expectedTop = (await row.boundingBox())!.y + distance;
+  await pointer.moveBy(distance);
+  await pointer.moveBy(expectedTop - (await row.boundingBox())!.y);
+}
+
 /** Drags `row` to just below a `target` that is below it, or just above one that is above it. */
 export async function dragRowPast(row: Locator, target: Locator, pointer?: Pointer) {
   const distance = await measureDistancePast(row, target);
   const activePointer = await liftRow(row, pointer);
-  await activePointer.moveBy(distance);
+  await moveLiftedRow(row, activePointer, distance);
   await dropRow(row.page(), activePointer);
 }

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { memo, type ReactElement, useEffect, useRef, useState } from "react";
+import { memo, type ReactElement, useLayoutEffect, useRef, useState } from "react";
 import { FlatList, Pressable, useWindowDimensions, View } from "react-native";
 
 import { Text } from "@/shared/ui/Text";
@@ -46,9 +46,10 @@ export const DayStrip = memo(function DayStrip({
   const [initialIndex] = useState(firstVisibleIndex);
   const isUnscheduledActive = activeIndex >= dates.length;
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: firstVisibleIndex * chipWidth });
-  }, [firstVisibleIndex, chipWidth]);
+  useLayoutEffect(() => {
+    const animated = firstVisibleIndex !== initialIndex;
+    listRef.current?.scrollToOffset({ offset: firstVisibleIndex * chipWidth, animated });
+  }, [firstVisibleIndex, initialIndex, chipWidth]);
 
   return (
     <View

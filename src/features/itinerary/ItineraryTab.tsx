@@ -1,4 +1,12 @@
-import { memo, type ReactElement, useCallback, useMemo, useRef, useState } from "react";
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
@@ -66,6 +74,8 @@ export const ItineraryTab = memo(function ItineraryTab({
   const [activeIndex, setActiveIndex] = useState(Math.max(todayIndex, 0));
   const activeSection = sections[activeIndex] ?? unscheduledSection;
   const [initialSection] = useState(activeSection);
+  // `initialScrollIndex` alone scrolls only after the first layout, which shows a blank frame.
+  useLayoutEffect(() => listRef.current?.scrollToOffset(initialSection.offset), [initialSection]);
 
   const { runItemAction, handleDrop } = useItemActions(trip, items, sections);
   const openDayMenu = useOpenDayMenu(trip, items);

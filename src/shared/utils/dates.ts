@@ -7,6 +7,7 @@ import utc from "dayjs/plugin/utc";
 extend(utc);
 
 const DATE_FORMAT = "YYYY-MM-DD";
+const DAY_MS = 86_400_000;
 
 /** Both ends are included. */
 export type DateRange = { startDate: string; endDate: string };
@@ -43,7 +44,11 @@ export function countDays({ startDate, endDate }: DateRange): number {
 }
 
 export function listDates(range: DateRange): string[] {
-  return Array.from({ length: countDays(range) }, (_, index) => addDays(range.startDate, index));
+  // This runs when an itinerary opens, and `addDays` is too slow to call 365 times there.
+  const startMs = Date.parse(range.startDate);
+  return Array.from({ length: countDays(range) }, (_, index) =>
+    new Date(startMs + index * DAY_MS).toISOString().slice(0, DATE_FORMAT.length),
+  );
 }
 
 export function isDateInRange(date: string | null, { startDate, endDate }: DateRange): boolean {
