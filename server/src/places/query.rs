@@ -66,6 +66,7 @@ pub fn build_typo_lookup(lookup: &Lookup) -> Lookup {
 /// Interprets the area in `lookup` as words that the gazetteer lacks ("Pai canyon").
 pub fn build_unrestricted_lookup(lookup: &Lookup) -> Lookup {
     Lookup {
+        prefix: None,
         area_key: None,
         ..lookup.clone()
     }

@@ -103,6 +103,16 @@ async fn search_ignores_an_extra_generic_word(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn search_ignores_unknown_trailing_words_only_after_a_whole_name(pool: PgPool) {
+    let user = create_user_with_places(&pool).await;
+    assert_eq!(
+        search_places(&user, "Bali secret beach").await[0]["name"],
+        "Bali"
+    );
+    assert!(search_places(&user, "Bal secret beach").await.is_empty());
+}
+
+#[sqlx::test]
 async fn search_corrects_one_typo(pool: PgPool) {
     let user = create_user_with_places(&pool).await;
     for query in ["Arequippa", "Arequippa Peru"] {
