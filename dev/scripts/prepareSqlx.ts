@@ -6,7 +6,7 @@ import { ensureDatabase } from "./database";
 runScript(async () => {
   const variables = { DATABASE_URL: await ensureDatabase("_schema") };
   runCargo(["sqlx", "database", "reset", "-y"], variables);
-  // Builds dependencies offline first, because their own queries do not match this schema.
-  runCargo(["check", "--locked"]);
+  // Builds this dependency offline first, because its own queries do not match this schema.
+  runCargo(["check", "--locked", "--package", "apalis-postgres"]);
   runCargo(["sqlx", "prepare", ...process.argv.slice(2)], variables);
 });

@@ -1,5 +1,5 @@
 /** The Playwright tests use consecutive loopback ports, starting at this one. */
-export const TEST_API_PORT = Number(process.env.TEST_BASE_PORT ?? 8090);
+export const TEST_API_PORT = 8090;
 export const TEST_PREVIEW_PORT = TEST_API_PORT + 1;
 export const TEST_OIDC_PORT = TEST_API_PORT + 2;
 
