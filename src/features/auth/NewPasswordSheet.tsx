@@ -60,8 +60,8 @@ export function NewPasswordSheet({ email, onSignedIn }: Props): ReactElement {
       }
     >
       <Text color="textMuted">
-        If <Text variant="bodyStrong">{email}</Text> has a Daypack password, a code is on its way.
-        It works for 15 minutes.
+        If <Text variant="bodyStrong">{email}</Text> has an account, a code is on its way. It works
+        for 15 minutes.
       </Text>
       <TextField
         control={control}
