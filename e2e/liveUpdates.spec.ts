@@ -1,9 +1,9 @@
-import { uploadRecords } from "../dev/demo/apiAccount";
-import { createItineraryItem, createPackingItems, createTrip } from "../dev/demo/factories";
 import { getTextbox, openTab, openTrip, pressButton, signIn, waitForSync } from "./support/actions";
 import { dropRow, liftRow, measureDistancePast, moveLiftedRow } from "./support/drag";
 import { expect, test } from "./support/fixtures";
 import { addItem, expectSections, getItemRow, openItinerary } from "./support/itinerary";
+import { uploadRecords } from "../dev/demo/apiAccount";
+import { createItineraryItem, createPackingItems, createTrip } from "../dev/demo/factories";
 
 test("an edit appears on a second open device without any action", async ({
   page,

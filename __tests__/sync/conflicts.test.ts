@@ -3,12 +3,12 @@ import type { AxiosAdapter } from "axios";
 import { deleteItem, updateItem } from "@/features/itinerary/itemChanges";
 import { sortDayItems } from "@/features/itinerary/sortDayItems";
 
-import { type ApiAccount, uploadRecords } from "../../dev/demo/apiAccount";
-import { createExpense, createItineraryItem, createTrip } from "../../dev/demo/factories";
-import type { ApiServer } from "../../dev/scripts/apiServer";
 import { createDevice, type Device } from "./support/createDevice";
 import { sendHttpRequest } from "./support/createFaultyAdapter";
 import { createAccount, killServer, startTestServer } from "./support/testServer";
+import { type ApiAccount, uploadRecords } from "../../dev/demo/apiAccount";
+import { createExpense, createItineraryItem, createTrip } from "../../dev/demo/factories";
+import type { ApiServer } from "../../dev/scripts/apiServer";
 
 const MINUTE_MS = 60_000;
 

@@ -3,10 +3,6 @@ import { escapeIdentifier } from "pg";
 
 import type { RecordChange } from "@/shared/sync/recordChanges";
 
-import type { ApiAccount } from "../../dev/demo/apiAccount";
-import { createExpense, createItineraryItem, createTrip } from "../../dev/demo/factories";
-import type { ApiServer } from "../../dev/scripts/apiServer";
-import { getDatabaseUrl, runWithClient } from "../../dev/scripts/database";
 import { createDevice } from "./support/createDevice";
 import { sendHttpRequest } from "./support/createFaultyAdapter";
 import {
@@ -16,6 +12,10 @@ import {
   readServerRecords,
   startTestServer,
 } from "./support/testServer";
+import type { ApiAccount } from "../../dev/demo/apiAccount";
+import { createExpense, createItineraryItem, createTrip } from "../../dev/demo/factories";
+import type { ApiServer } from "../../dev/scripts/apiServer";
+import { getDatabaseUrl, runWithClient } from "../../dev/scripts/database";
 
 const QUEUE_LENGTH = 100;
 const BACKUP_SUFFIX = `${DATABASE_SUFFIX}_backup`;

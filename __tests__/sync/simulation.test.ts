@@ -1,4 +1,3 @@
-import type { ApiServer } from "../../dev/scripts/apiServer";
 import { runSimulation } from "./support/runSimulation";
 import {
   createAccount,
@@ -7,6 +6,7 @@ import {
   readServerRecords,
   startTestServer,
 } from "./support/testServer";
+import type { ApiServer } from "../../dev/scripts/apiServer";
 
 const [firstSeed = 1, lastSeed = firstSeed] = (process.env.SIMULATION_SEEDS ?? "1-20")
   .split("-")

@@ -2,6 +2,7 @@ import { type AxiosAdapter, create as createHttpClient } from "axios";
 
 import { createApiClient } from "@/shared/api/createApiClient";
 import { openDatabase } from "@/shared/db/openDatabase";
+import { account as accountTable } from "@/shared/db/schema";
 import { createSyncEngine } from "@/shared/sync/createSyncEngine";
 import {
   ENTITIES,
@@ -11,7 +12,6 @@ import {
 } from "@/shared/sync/entities";
 import type { RecordChange } from "@/shared/sync/recordChanges";
 import { storeChanges } from "@/shared/sync/storeChanges";
-import { account as accountTable } from "@/shared/db/schema";
 
 import type { ApiAccount } from "../../../dev/demo/apiAccount";
 import { createFakeConnectivity } from "../../../dev/fakes/createFakeConnectivity";

@@ -5,6 +5,8 @@ import { updateItem } from "@/features/itinerary/itemChanges";
 import { TRIP_CHILD_ENTITIES } from "@/shared/sync/entities";
 import type { RecordChange } from "@/shared/sync/recordChanges";
 
+import type { Device } from "./createDevice";
+import type { Random } from "./createRandom";
 import {
   createDestinations,
   createExpense,
@@ -12,8 +14,6 @@ import {
   createPackingItem,
   createTrip,
 } from "../../../dev/demo/factories";
-import type { Device } from "./createDevice";
-import type { Random } from "./createRandom";
 
 let idCount = 0;
 

@@ -2,13 +2,13 @@ import type { AxiosAdapter } from "axios";
 
 import type { RecordChange } from "@/shared/sync/recordChanges";
 
-import type { ApiAccount } from "../../../dev/demo/apiAccount";
 import { createDevice, type Device } from "./createDevice";
 import { createExpectedState } from "./createExpectedState";
 import { createFaultyAdapter, sendHttpRequest } from "./createFaultyAdapter";
 import { createRandom } from "./createRandom";
 import { generateChanges } from "./generateChanges";
 import { indexById } from "./testServer";
+import type { ApiAccount } from "../../../dev/demo/apiAccount";
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 70;

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { z } from "zod";
 
 import type { Expense, Trip } from "@/shared/sync/entities";
+import { useTripRecords } from "@/shared/sync/hooks";
 import type { RecordChange } from "@/shared/sync/recordChanges";
 import { useCommitChanges } from "@/shared/sync/useCommitChanges";
 import { FormButtons } from "@/shared/ui/form/FormButtons";
@@ -16,7 +17,6 @@ import { groupBy } from "@/shared/utils/collections";
 import { formatDecimalInput } from "@/shared/utils/formatMoney";
 import { parseDecimalInput } from "@/shared/utils/parseDecimalInput";
 import { formatCount } from "@/shared/utils/text";
-import { useTripRecords } from "@/shared/sync/hooks";
 
 import { convertAmount, selectExpensesWithoutRate } from "./conversion";
 import { describeRate } from "./describeRate";
