@@ -27,6 +27,7 @@ const PALETTE = getCoverPalette(0);
 /** The cover takes what the form leaves, so that "Create an account" is in view on a short screen. */
 const FORM_HEIGHT = 440;
 const MIN_COVER_HEIGHT = 120;
+const MAX_COMPACT_COVER_HEIGHT = 230;
 const MAX_COVER_HEIGHT = 330;
 /** Keeps the submit button above the keyboard while the password field has focus. */
 const KEYBOARD_OFFSET = 140;
@@ -35,6 +36,11 @@ export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const coverHeight = clampValue(
+    height - insets.bottom - FORM_HEIGHT,
+    insets.top + MIN_COVER_HEIGHT,
+    MAX_COVER_HEIGHT,
+  );
   const hasExpiredSession = useCurrentUser() !== null;
   // The light status bar needs a dark background once the cover has scrolled away.
   const [isScrolled, setIsScrolled] = useState(false);
@@ -48,17 +54,12 @@ export function SignInScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + 16 }}
       >
-        <View
-          className="justify-end px-gutter pb-5"
-          style={{
-            height: clampValue(
-              height - insets.bottom - FORM_HEIGHT,
-              insets.top + MIN_COVER_HEIGHT,
-              MAX_COVER_HEIGHT,
-            ),
-          }}
-        >
-          <RouteCover route={COVER_ROUTE} palette={PALETTE} layoutName="signIn" />
+        <View className="justify-end px-gutter pb-5" style={{ height: coverHeight }}>
+          <RouteCover
+            route={COVER_ROUTE}
+            palette={PALETTE}
+            layoutName={coverHeight > MAX_COMPACT_COVER_HEIGHT ? "signIn" : "signInCompact"}
+          />
           {hasExpiredSession && (
             <View className="absolute right-4" style={{ top: insets.top + 8 }}>
               <IconButton

@@ -52,6 +52,13 @@ export const COVER_LAYOUTS = {
     markerRadius: 4,
     hasTitleGradient: true,
   },
+  signInCompact: {
+    width: 390,
+    height: 200,
+    routeBox: { left: 250, top: 44, right: 358, bottom: 100 },
+    markerRadius: 3.5,
+    hasTitleGradient: true,
+  },
 } satisfies Record<string, CoverLayout>;
 
 export type CoverLayoutName = keyof typeof COVER_LAYOUTS;
