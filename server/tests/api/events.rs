@@ -43,10 +43,11 @@ impl EventStream {
 }
 
 /// Returns once the process listens, so that its start-up notification reaches no stream.
-async fn start_listening_server(pool: &PgPool) -> ServerProcess {
-    let server = ServerProcess::start(pool, &[]).await;
+async fn start_listening_server(pool: &PgPool, variables: &[(&str, &str)]) -> ServerProcess {
+    let server = ServerProcess::start(pool, variables).await;
     let query = "SELECT FROM pg_stat_activity
-                 WHERE datname = current_database() AND query LIKE 'LISTEN%' AND state = 'idle'";
+                 WHERE datname = current_database() AND state = 'idle'
+                   AND query LIKE 'LISTEN%user_changed%'";
     while sqlx::query(query)
         .fetch_optional(pool)
         .await
@@ -58,7 +59,7 @@ async fn start_listening_server(pool: &PgPool) -> ServerProcess {
 
 #[sqlx::test]
 async fn write_through_another_process_sends_an_event(pool: PgPool) {
-    let server = start_listening_server(&pool).await;
+    let server = start_listening_server(&pool, &[]).await;
     let user = create_user(&pool).await;
     let mut stream = EventStream::open(&server, &user).await;
 
@@ -72,7 +73,7 @@ async fn write_through_another_process_sends_an_event(pool: PgPool) {
 
 #[sqlx::test]
 async fn log_out_ends_the_stream(pool: PgPool) {
-    let server = start_listening_server(&pool).await;
+    let server = start_listening_server(&pool, &[]).await;
     let user = create_user(&pool).await;
     let mut stream = EventStream::open(&server, &user).await;
 
@@ -83,7 +84,7 @@ async fn log_out_ends_the_stream(pool: PgPool) {
 
 #[sqlx::test]
 async fn deleting_the_account_ends_the_stream(pool: PgPool) {
-    let server = start_listening_server(&pool).await;
+    let server = start_listening_server(&pool, &[]).await;
     let user = create_user(&pool).await;
     let mut stream = EventStream::open(&server, &user).await;
 
@@ -94,8 +95,13 @@ async fn deleting_the_account_ends_the_stream(pool: PgPool) {
 
 #[sqlx::test]
 async fn password_reset_ends_the_stream(pool: PgPool) {
-    let server = start_listening_server(&pool).await;
     let smtp_server = MockSmtpServer::start().await;
+    // Either process can take the mail job, so both need the mail settings.
+    let variables = [
+        ("SMTP_URL", smtp_server.url.as_str()),
+        ("MAIL_FROM", MAIL_FROM),
+    ];
+    let server = start_listening_server(&pool, &variables).await;
     let arguments = ["--smtp-url", &smtp_server.url, "--mail-from", MAIL_FROM];
     let app = TestApp::with_background_jobs(&pool, &arguments).await;
     let user = app.create_user().await;
@@ -115,7 +121,7 @@ async fn password_reset_ends_the_stream(pool: PgPool) {
 
 #[sqlx::test]
 async fn write_by_another_user_sends_no_event(pool: PgPool) {
-    let server = start_listening_server(&pool).await;
+    let server = start_listening_server(&pool, &[]).await;
     let mut stream = EventStream::open(&server, &create_user(&pool).await).await;
     let writer = create_user(&pool).await;
     let mut writer_stream = EventStream::open(&server, &writer).await;
@@ -129,7 +135,7 @@ async fn write_by_another_user_sends_no_event(pool: PgPool) {
 
 #[sqlx::test]
 async fn open_stream_does_not_block_shutdown(pool: PgPool) {
-    let server = start_listening_server(&pool).await;
+    let server = start_listening_server(&pool, &[]).await;
     let _stream = EventStream::open(&server, &create_user(&pool).await).await;
 
     server.send_sigterm();
@@ -140,7 +146,7 @@ async fn open_stream_does_not_block_shutdown(pool: PgPool) {
 
 #[sqlx::test]
 async fn listener_reconnect_sends_an_event(pool: PgPool) {
-    let server = start_listening_server(&pool).await;
+    let server = start_listening_server(&pool, &[]).await;
     let mut stream = EventStream::open(&server, &create_user(&pool).await).await;
 
     let query = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
