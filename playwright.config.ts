@@ -8,11 +8,12 @@ import {
   TEST_PREVIEW_PORT,
   TEST_PREVIEW_URL,
 } from "./dev/scripts/testAddresses";
+import type { ScreenOptions } from "./e2e/support/screenFixtures";
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 
-export default defineConfig({
+export default defineConfig<ScreenOptions>({
   testDir: "e2e",
   outputDir: "build/test-results",
   fullyParallel: true,
@@ -34,13 +35,17 @@ export default defineConfig({
       name: "screens-390",
       testMatch: "*.screens.ts",
       timeout: 240_000,
-      use: { deviceScaleFactor: 2 },
+      use: { deviceScaleFactor: 2, safeAreaInsets: { top: 47, bottom: 34 } },
     },
     {
       name: "screens-320",
       testMatch: "*.screens.ts",
       timeout: 240_000,
-      use: { deviceScaleFactor: 2, viewport: SMALL_PHONE_VIEWPORT },
+      use: {
+        deviceScaleFactor: 2,
+        viewport: SMALL_PHONE_VIEWPORT,
+        safeAreaInsets: { top: 20, bottom: 0 },
+      },
     },
     { name: "bench", testMatch: "*.bench.ts", timeout: 900_000 },
   ],

@@ -6,7 +6,8 @@ import {
   submitCredentials,
 } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
-import { expect, test } from "../support/fixtures";
+import { expect } from "../support/fixtures";
+import { test } from "../support/screenFixtures";
 
 test("sign-in and sign-up", async ({ page }) => {
   await page.goto("/");
@@ -23,6 +24,7 @@ test("sign-in and sign-up", async ({ page }) => {
   await captureScreen(page, "auth-offline");
 
   await pressButton(page, "Create an account");
+  await captureScreen(page, "auth-sign-up");
   await pressButton(page, "Create account");
   await captureScreen(page, "auth-sign-up-errors");
 });
@@ -39,4 +41,20 @@ test("password reset", async ({ page }) => {
   await pressButton(page, "Save and sign in");
   await expect(page.getByRole("alert")).toBeVisible();
   await captureScreen(page, "auth-reset-wrong-code");
+});
+
+test("Google sign-in with the email of a password account", async ({ page, account }) => {
+  await page.goto("/");
+  await getTextbox(page, "Email").fill(account.email);
+  await pressButton(page, "Continue with Google");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "auth-google-error");
+});
+
+test("a database that cannot be opened", async ({ page }) => {
+  await page.addInitScript(() => Object.assign(window, { Worker: undefined }));
+  await page.addInitScript(() => Object.assign(console, { error: console.warn }));
+  await page.goto("/");
+  await expect(getButton(page, "Try again")).toBeVisible();
+  await captureScreen(page, "app-error");
 });

@@ -5,7 +5,9 @@ import { uploadDemoSpots } from "../../dev/demo/demoSpots";
 import { TEST_API_URL } from "../../dev/scripts/testAddresses";
 import { blockServer, getButton, pressButton, signIn, unblockServer } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
-import { createAccount, expect, test, TODAY } from "../support/fixtures";
+import { createAccount, expect, TODAY } from "../support/fixtures";
+import { repeatText } from "../support/repeatText";
+import { test } from "../support/screenFixtures";
 import {
   createTestArea,
   fillSpotForm,
@@ -108,13 +110,19 @@ test("the author's spots", async ({ page, account }) => {
     name: "The very long-named rooftop hostel behind the old bus depot",
     category: "stay",
     priceLevel: 2,
-    description: "Take the lane behind the depot and climb the blue stairs. ".repeat(8),
+    description: repeatText("Take the lane behind the depot and climb the blue stairs. ", 500),
   });
   const visibleSpot = await uploadSpot(account, { ...area, lon: area.lon + 0.015 });
   await reportFromNewAccounts(hiddenSpot.id, 3);
   await openSpotsAt(page, account, area);
   await pressButton(page, /Under review$/);
   await captureScreen(page, "spots-detail-under-review");
+  await pressButton(page, "Edit");
+  await captureScreen(page, "spots-editor-existing");
+  await pressButton(page, "Close");
+  await pressButton(page, "Delete");
+  await captureScreen(page, "spots-delete");
+  await pressButton(page, "Cancel");
   await pressButton(page, "Close");
 
   await pressButton(page, "List");
@@ -127,6 +135,17 @@ test("the author's spots", async ({ page, account }) => {
   await deleteSpot(account.api, visibleSpot.id);
   await pressButton(page, /^Noodle stall/);
   await captureScreen(page, "spots-detail-deleted");
+});
+
+test("spots at one position", async ({ page, account }) => {
+  const area = createTestArea();
+  await uploadSpot(account, { ...area, name: "ก๋วยเตี๋ยวเรือป้าเล็ก" });
+  await uploadSpot(account, { ...area, name: "Nhà nghỉ Bến Thuyền", category: "stay" });
+  await openSpotsAt(page, account, area);
+  await pressButton(page, "2 spots");
+  await captureScreen(page, "spots-overlapping");
+  await pressButton(page, /^ก๋วยเตี๋ยว/);
+  await captureScreen(page, "spots-detail-thai");
 });
 
 test("no trip and no spots", async ({ page, account }) => {

@@ -2,35 +2,46 @@ import { uploadDemoTrips } from "../../dev/demo/demoAccount";
 import {
   addDestination,
   blockServer,
-  chooseDate,
   getButton,
   getTextbox,
   openTrip,
   pressButton,
+  scrollScreen,
   setDateField,
   signIn,
 } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
-import { expect, test, TODAY } from "../support/fixtures";
+import { expect, TODAY } from "../support/fixtures";
+import { test } from "../support/screenFixtures";
 
 test("Dashboard", async ({ page, account }) => {
   const trips = await uploadDemoTrips(account, TODAY);
   await signIn(page, account);
   await captureScreen(page, "dashboard");
 
-  await page.mouse.move(100, 300);
-  await page.mouse.wheel(0, 2000);
+  await scrollScreen(page, 2000);
   await captureScreen(page, "dashboard-lists");
 
-  await page.mouse.wheel(0, -2000);
+  await scrollScreen(page, -2000);
   await openTrip(page, trips.ongoing.name);
   await pressButton(page, "Edit trip");
   await captureScreen(page, "editor-existing-trip");
+
+  await setDateField(page, "Start date", "7 January 2027");
+  await setDateField(page, "End date", "27 January 2027");
+  await pressButton(page, "Save");
+  await captureScreen(page, "editor-shift-dates");
+  await pressButton(page, "Cancel");
+
   await pressButton(page, "Delete");
   await captureScreen(page, "editor-delete");
   await pressButton(page, "Delete trip");
-  await page.mouse.wheel(0, -2000);
+  await scrollScreen(page, -2000);
   await captureScreen(page, "dashboard-upcoming");
+
+  await account.api.sendRequest({ method: "DELETE", url: `/trips/${trips.upcoming.id}` });
+  await expect(page.getByTestId("trip-row")).toHaveCount(1);
+  await captureScreen(page, "dashboard-only-past");
 });
 
 test("new trip", async ({ page, account }) => {
@@ -39,6 +50,8 @@ test("new trip", async ({ page, account }) => {
 
   await pressButton(page, "New trip");
   await captureScreen(page, "editor-empty");
+  await pressButton(page, "Save");
+  await captureScreen(page, "editor-errors");
 
   await addDestination(page, "zagreb", /^Zagreb,/);
   await addDestination(page, "split", /^Split,/);
@@ -51,10 +64,14 @@ test("new trip", async ({ page, account }) => {
   await setDateField(page, "End date", "28 May 2027");
   await pressButton(page, /^End date:/);
   await captureScreen(page, "editor-calendar");
-  await chooseDate(page, "5 June 2027");
+  await page.getByRole("button", { expanded: false }).click();
+  await captureScreen(page, "editor-calendar-months");
+  await pressButton(page, "Close");
 
   await pressButton(page, /^Currency:/);
   await captureScreen(page, "editor-currency");
+  await page.getByRole("searchbox").fill("doubloon");
+  await captureScreen(page, "editor-currency-empty");
   await pressButton(page, "Close");
   await pressButton(page, "Close");
   await captureScreen(page, "editor-discard");

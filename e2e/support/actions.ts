@@ -94,3 +94,10 @@ export async function chooseCurrency(page: Page, code: string) {
   await page.getByRole("searchbox").fill(code);
   await pressButton(page, new RegExp(`^${code},`));
 }
+
+/** Scrolls the list or form that is below the screen's header. */
+export async function scrollScreen(page: Page, distance: number) {
+  const { width, height } = page.viewportSize()!;
+  await page.mouse.move(width / 2, height * 0.65);
+  await page.mouse.wheel(0, distance);
+}

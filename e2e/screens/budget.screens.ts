@@ -1,54 +1,39 @@
 import { uploadRecords } from "../../dev/demo/apiAccount";
 import { uploadDemoTrips } from "../../dev/demo/demoAccount";
-import { createExpense, createPackingItems, createTrip } from "../../dev/demo/factories";
+import { createExpense, createTrip } from "../../dev/demo/factories";
 import {
   chooseCurrency,
   getTextbox,
   openTab,
   openTrip,
   pressButton,
+  scrollScreen,
   signIn,
 } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
-import { createMousePointer } from "../support/drag";
-import { test, TODAY } from "../support/fixtures";
+import { TODAY } from "../support/fixtures";
+import { openItinerary } from "../support/itinerary";
+import { repeatText } from "../support/repeatText";
+import { test } from "../support/screenFixtures";
 
 test.describe("demo trip", () => {
   test.beforeEach(async ({ page, account }) => {
     await uploadDemoTrips(account, TODAY);
     await signIn(page, account);
     await pressButton(page, "Open today");
-  });
-
-  test("Packing", async ({ page }) => {
-    await openTab(page, "Packing");
-    await captureScreen(page, "packing");
-
-    await pressButton(page, /^Edit Merino/);
-    await captureScreen(page, "packing-edit");
-    await pressButton(page, "Close");
-
-    await pressButton(page, "List options");
-    await captureScreen(page, "packing-menu");
-    await pressButton(page, /^Copy from trip/);
-    await captureScreen(page, "packing-copy");
-    await pressButton(page, "Close");
-
-    await createMousePointer(page).swipeFrom(
-      page.getByRole("checkbox", { name: "Rain jacket" }),
-      -110,
-      "x",
-    );
-    await captureScreen(page, "packing-swipe");
-  });
-
-  test("Budget", async ({ page }) => {
     await openTab(page, "Budget");
+  });
+
+  test("overview and a new expense", async ({ page }) => {
     await captureScreen(page, "budget");
 
     await pressButton(page, "Add expense");
     await getTextbox(page, "Amount").fill("1000");
     await captureScreen(page, "expense-add");
+    await pressButton(page, /^Date:/);
+    await captureScreen(page, "expense-date");
+    await pressButton(page, "Close");
+
     await getTextbox(page, "Amount").fill("22.000");
     await pressButton(page, "Save");
     await captureScreen(page, "expense-error");
@@ -56,28 +41,40 @@ test.describe("demo trip", () => {
     await getTextbox(page, "Amount").fill("22000");
     await pressButton(page, "Save");
     await captureScreen(page, "budget-running-low");
+  });
 
+  test("an existing expense", async ({ page }) => {
+    await scrollScreen(page, 420);
+    await captureScreen(page, "budget-expenses");
+
+    await pressButton(page, /Cooking class/);
+    await captureScreen(page, "expense-edit");
+    await chooseCurrency(page, "LAK");
+    await pressButton(page, "Save");
+    await captureScreen(page, "expense-missing-rate");
+  });
+
+  test("a currency change", async ({ page }) => {
     await pressButton(page, "Edit trip");
     await chooseCurrency(page, "GBP");
+    await page.getByRole("alert").scrollIntoViewIfNeeded();
+    await captureScreen(page, "editor-budget-cleared");
+
     await pressButton(page, "Save");
     await getTextbox(page, "1 EUR in GBP").fill("0,85");
     await captureScreen(page, "budget-rates");
+    await pressButton(page, "Save");
+    await captureScreen(page, "budget-rates-error");
     await pressButton(page, "Close");
     await pressButton(page, "Discard");
     await captureScreen(page, "budget-needs-rates");
   });
 });
 
-test("empty lists", async ({ page, account }) => {
-  await uploadRecords(account, "trip", [createTrip()]);
-  await signIn(page, account);
-  await pressButton(page, "Open trip");
+test("no expenses", async ({ page, account }) => {
+  await openItinerary(page, account, {});
   await openTab(page, "Budget");
   await captureScreen(page, "budget-empty");
-  await openTab(page, "Packing");
-  await captureScreen(page, "packing-empty");
-  await pressButton(page, "Copy from trip");
-  await captureScreen(page, "packing-copy-empty");
 });
 
 test("9-digit amounts and longest texts", async ({ page, account }) => {
@@ -89,7 +86,7 @@ test("9-digit amounts and longest texts", async ({ page, account }) => {
       ...expense,
       amount: "987654321.00",
       category: "transport",
-      note: "Xe máy cũ để đi vòng Hà Giang ".repeat(6),
+      note: repeatText("Xe máy cũ để đi vòng Hà Giang ", 200),
     }),
     createExpense({
       ...expense,
@@ -99,19 +96,15 @@ test("9-digit amounts and longest texts", async ({ page, account }) => {
       category: "stay",
     }),
   ]);
-  await uploadRecords(
-    account,
-    "packingItem",
-    createPackingItems(
-      ["Waterproof cover for the big rucksack, extra large", "กางเกงเลสำหรับใส่เข้าวัด"],
-      { tripId: trip.id, quantity: 99 },
-    ),
-  );
   await signIn(page, account);
+  await scrollScreen(page, 2000);
   await captureScreen(page, "dashboard-large-amounts");
+
   await openTrip(page, trip.name);
-  await openTab(page, "Packing");
-  await captureScreen(page, "packing-long-text");
   await openTab(page, "Budget");
   await captureScreen(page, "budget-over-large-amounts");
+  await scrollScreen(page, 2000);
+  await captureScreen(page, "budget-large-expenses");
+  await pressButton(page, /Xe máy/);
+  await captureScreen(page, "expense-large-amount");
 });
