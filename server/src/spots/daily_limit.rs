@@ -6,7 +6,6 @@ use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 use crate::rolling_limit::RollingLimit;
-use crate::users::lock_user;
 
 pub const SPOT_CREATION_LIMIT: RollingLimit = RollingLimit {
     max_count: 20,
@@ -14,8 +13,8 @@ pub const SPOT_CREATION_LIMIT: RollingLimit = RollingLimit {
 };
 
 /// Counts one new spot against the user's limit, or fails with 429 when the limit is reached.
+/// Call `lock_user` first, so that the limit holds under concurrent requests.
 pub async fn record_spot_creation(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {
-    lock_user(connection, user_id).await?;
     let creation_times = sqlx::query_scalar!(
         "SELECT created_at FROM spot_creations WHERE user_id = $1 ORDER BY created_at DESC",
         user_id,

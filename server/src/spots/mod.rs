@@ -18,6 +18,7 @@ use crate::auth::Session;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::state::AppState;
+use crate::users::lock_user;
 use daily_limit::record_spot_creation;
 use queries::{insert_spot, load_spot, lock_own_spot, update_own_spot};
 use types::{Spot, SpotPath, SpotRequest};
@@ -53,6 +54,8 @@ async fn create_spot(
         .id
         .ok_or_else(|| ApiError::invalid_value("id", "is required"))?;
     let mut transaction = pool.begin().await?;
+    // Locked before the insert, whose foreign key lock would deadlock with an account deletion.
+    lock_user(&mut transaction, session.user_id).await?;
     let status = if insert_spot(&mut transaction, id, session.user_id, &request).await? {
         record_spot_creation(&mut transaction, session.user_id).await?;
         StatusCode::CREATED

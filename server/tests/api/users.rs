@@ -1,5 +1,6 @@
 use axum::http::Method;
 use axum_test::TestResponse;
+use daypack_server::database::run_migrations;
 use serde_json::{Value, json};
 use sqlx::{AssertSqlSafe, PgPool};
 
@@ -7,6 +8,12 @@ use crate::support::*;
 
 async fn update_user(user: &TestUser, body: Value) -> TestResponse {
     user.build_request(Method::PATCH, "/me").json(&body).await
+}
+
+async fn wait_for_blocked_queries(pool: &PgPool, expected_count: i64) {
+    let blocked_queries =
+        "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+    wait_until(async || count_rows(pool, blocked_queries).await == expected_count).await;
 }
 
 /// Searches every row of every table, including the job queue's, for the user's id and email.
@@ -167,13 +174,32 @@ async fn write_that_overlaps_the_deletion_of_its_account_returns_401(pool: PgPoo
         .await
         .unwrap();
     let commit_deletion = async {
-        let blocked_queries =
-            "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-        wait_until(async || count_rows(&pool, blocked_queries).await == 1).await;
+        wait_for_blocked_queries(&pool, 1).await;
         deletion.commit().await.unwrap();
     };
 
     let (response, ()) = tokio::join!(user.post_spot(json!({})), commit_deletion);
 
     assert_error(&response, 401, "invalid_session");
+}
+
+#[sqlx::test]
+async fn account_deletion_does_not_deadlock_with_a_spot_creation(pool: PgPool) {
+    run_migrations(&pool).await.unwrap();
+    let user = create_user(&pool).await;
+    // Pauses the deletion after it has locked the user's row and before it deletes that row.
+    let mut table_lock = pool.begin().await.unwrap();
+    execute_sql(&mut *table_lock, "LOCK TABLE exports").await;
+    let create_spot = async {
+        wait_for_blocked_queries(&pool, 1).await;
+        user.post_spot(json!({})).await
+    };
+    let resume_deletion = async {
+        wait_for_blocked_queries(&pool, 2).await;
+        table_lock.commit().await.unwrap();
+    };
+
+    let (deletion, creation, ()) = tokio::join!(user.delete("/me"), create_spot, resume_deletion);
+
+    assert_eq!([deletion.status_code(), creation.status_code()], [204, 401]);
 }

@@ -18,7 +18,7 @@ use std::time::Duration;
 
 use axum_test::TestResponse;
 use serde_json::Value;
-use sqlx::{AssertSqlSafe, PgPool};
+use sqlx::{AssertSqlSafe, PgExecutor, PgPool};
 use uuid::Uuid;
 
 const POLL_INTERVAL: Duration = Duration::from_millis(50);
@@ -61,8 +61,8 @@ pub fn get_retry_after_seconds(response: &TestResponse) -> u64 {
         .unwrap()
 }
 
-pub async fn execute_sql(pool: &PgPool, statement: &'static str) {
-    sqlx::raw_sql(statement).execute(pool).await.unwrap();
+pub async fn execute_sql(executor: impl PgExecutor<'_>, statement: &'static str) {
+    sqlx::raw_sql(statement).execute(executor).await.unwrap();
 }
 
 /// `source` is a table name, optionally followed by a WHERE clause.
