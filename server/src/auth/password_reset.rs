@@ -98,11 +98,14 @@ pub async fn confirm_password_reset(
     Ok(Json(response))
 }
 
-/// Runs as a job. Sends nothing when the code has expired or the account is deleted.
+/// Runs as a job. Sends nothing when the account is deleted, or the code has expired or been
+/// replaced. The retry of a replaced code would otherwise arrive after the valid one.
 pub async fn send_reset_code(state: &AppState, reset_id: Uuid) -> anyhow::Result<()> {
     let email = sqlx::query_scalar!(
         "SELECT email FROM password_resets AS reset JOIN users ON users.id = user_id
-         WHERE reset.id = $1 AND reset.created_at > $2",
+         WHERE reset.id = $1 AND reset.created_at > $2
+           AND reset.created_at =
+               (SELECT max(created_at) FROM password_resets WHERE user_id = users.id)",
         reset_id,
         Utc::now() - CODE_LIFETIME,
     )

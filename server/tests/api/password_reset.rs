@@ -2,6 +2,7 @@ use std::sync::Arc;
 
 use axum::http::StatusCode;
 use axum_test::TestRequest;
+use daypack_server::{database, jobs};
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -180,6 +181,22 @@ async fn new_code_invalidates_the_previous_one(pool: PgPool) {
         422,
         "invalid_reset_code",
     );
+}
+
+#[sqlx::test]
+async fn code_replaced_before_its_job_runs_is_not_mailed(pool: PgPool) {
+    database::run_migrations(&pool).await.unwrap();
+    let smtp_server = MockSmtpServer::start().await;
+    let arguments = ["--smtp-url", &smtp_server.url, "--mail-from", MAIL_FROM];
+    let app = TestApp::with_arguments(&pool, &arguments);
+    let user = app.create_user().await;
+    app.request_password_reset(&user.email).await;
+    app.request_password_reset(&user.email).await;
+
+    tokio::spawn(jobs::run_background_jobs(app.state.clone()));
+    wait_until(async || count_rows(&pool, "apalis.jobs WHERE status <> 'Done'").await == 0).await;
+
+    assert_eq!(smtp_server.count_messages(), 1);
 }
 
 #[sqlx::test]

@@ -38,6 +38,10 @@ impl MockSmtpServer {
         self.is_available.store(is_available, Ordering::SeqCst);
     }
 
+    pub fn count_messages(&self) -> usize {
+        self.messages.lock().len()
+    }
+
     /// Waits for the next message, and returns its headers and body.
     pub async fn receive_message(&self) -> String {
         wait_until(async || !self.messages.lock().is_empty()).await;
