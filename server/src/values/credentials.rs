@@ -2,12 +2,15 @@ use std::ops::RangeInclusive;
 
 use email_address::{EmailAddress, Options};
 use serde::{Deserialize, Deserializer, de};
+use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
+
+use super::text::is_invisible_character;
 
 const MAX_EMAIL_BYTES: usize = 254;
 const PASSWORD_LENGTHS: RangeInclusive<usize> = 8..=128;
 
-/// An email address. It is trimmed and lowercased.
+/// An email address. It is stripped of invisible characters, trimmed, lowercased and put in NFC.
 #[derive(Deserialize, ToSchema)]
 #[serde(try_from = "String")]
 #[schema(format = Email)]
@@ -22,8 +25,9 @@ impl Email {
 impl TryFrom<String> for Email {
     type Error = String;
 
-    fn try_from(input: String) -> Result<Self, String> {
-        let address = input.trim().to_lowercase();
+    fn try_from(mut input: String) -> Result<Self, String> {
+        input.retain(|character| !is_invisible_character(character));
+        let address: String = input.trim().to_lowercase().nfc().collect();
         let options = Options::default()
             .with_required_tld()
             .without_display_text()

@@ -43,3 +43,17 @@ impl<const MAX: usize> OptionalText<MAX> {
             .filter(|text| !text.is_empty())
     }
 }
+
+/// Matches the soft hyphen, zero-width characters, direction marks and variation selectors.
+pub fn is_invisible_character(character: char) -> bool {
+    matches!(
+        character,
+        '\u{00AD}'
+            | '\u{061C}'
+            | '\u{200B}'..='\u{200F}'
+            | '\u{202A}'..='\u{202E}'
+            | '\u{2060}'..='\u{2069}'
+            | '\u{FE00}'..='\u{FE0F}'
+            | '\u{FEFF}'
+    )
+}

@@ -77,6 +77,22 @@ async fn log_in_ignores_case_and_spaces_in_email(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn log_in_ignores_invisible_characters_in_email(pool: PgPool) {
+    let app = TestApp::new(&pool);
+    let user = app.create_user().await;
+    let pasted_email = format!("\u{FEFF} \u{202A}{}\u{202C}\u{200B}", user.email);
+    app.log_in(&pasted_email, PASSWORD).await.assert_status_ok();
+}
+
+#[sqlx::test]
+async fn log_in_accepts_a_decomposed_accent_in_email(pool: PgPool) {
+    let app = TestApp::new(&pool);
+    sign_up(&app, json!({ "email": "jos\u{E9}@example.com" })).await;
+    let response = app.log_in("jose\u{301}@example.com", PASSWORD).await;
+    response.assert_status_ok();
+}
+
+#[sqlx::test]
 async fn log_in_does_not_trim_the_password(pool: PgPool) {
     let app = TestApp::new(&pool);
     let user = app.create_user().await;

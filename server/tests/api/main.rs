@@ -10,6 +10,7 @@ mod exports;
 mod features;
 mod google_sign_in;
 mod itinerary;
+mod migrations;
 mod openapi;
 mod packing;
 mod password_reset;
