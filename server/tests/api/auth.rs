@@ -1,9 +1,13 @@
+use argon2::{Argon2, password_hash::PasswordHasher};
 use axum::http::StatusCode;
 use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use crate::support::*;
+
+const COMPOSED_PASSWORD: &str = "caf\u{E9} au lait";
+const DECOMPOSED_PASSWORD: &str = "cafe\u{301} au lait";
 
 async fn sign_up(app: &TestApp, overrides: Value) -> TestResponse {
     app.server
@@ -98,6 +102,29 @@ async fn log_in_does_not_trim_the_password(pool: PgPool) {
     let user = app.create_user().await;
     let response = app.log_in(&user.email, &format!("{PASSWORD} ")).await;
     assert_error(&response, 401, "invalid_credentials");
+}
+
+#[sqlx::test]
+async fn log_in_accepts_both_forms_of_an_accent_in_the_password(pool: PgPool) {
+    let app = TestApp::new(&pool);
+    let user = app.parse_user(&sign_up(&app, json!({ "password": DECOMPOSED_PASSWORD })).await);
+    for password in [COMPOSED_PASSWORD, DECOMPOSED_PASSWORD] {
+        app.log_in(&user.email, password).await.assert_status_ok();
+    }
+}
+
+#[sqlx::test]
+async fn log_in_accepts_a_stored_hash_of_a_decomposed_password(pool: PgPool) {
+    let app = TestApp::new(&pool);
+    let user = app.create_user().await;
+    let hash = Argon2::default().hash_password(DECOMPOSED_PASSWORD.as_bytes());
+    sqlx::query("UPDATE users SET password_hash = $1")
+        .bind(hash.unwrap().to_string())
+        .execute(&pool)
+        .await
+        .unwrap();
+    let response = app.log_in(&user.email, DECOMPOSED_PASSWORD).await;
+    response.assert_status_ok();
 }
 
 #[sqlx::test]
