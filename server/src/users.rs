@@ -13,10 +13,10 @@ use crate::extract::Json;
 use crate::jobs::delete_user_jobs;
 use crate::spots::lock_contributed_spots;
 use crate::state::AppState;
-use crate::values::{CurrencyCode, Text, Timestamp};
+use crate::values::{CurrencyCode, PublicText, Timestamp};
 
 pub const MAX_DISPLAY_NAME_LENGTH: usize = 30;
-pub type DisplayName = Text<2, MAX_DISPLAY_NAME_LENGTH>;
+pub type DisplayName = PublicText<2, MAX_DISPLAY_NAME_LENGTH>;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -62,7 +62,7 @@ async fn update_current_user(
              default_currency = coalesce($3, default_currency)
          WHERE id = $1",
         session.user_id,
-        request.display_name.as_ref().map(Text::as_str),
+        request.display_name.as_ref().map(DisplayName::as_str),
         request.default_currency.map(CurrencyCode::as_str),
     )
     .execute(&pool)

@@ -2,7 +2,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use crate::values::{BoundedInteger, Latitude, Longitude, Text, Timestamp};
+use crate::values::{BoundedInteger, Latitude, Longitude, PublicText, Timestamp};
 
 #[derive(Clone, Copy, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
@@ -48,10 +48,10 @@ pub struct SpotRequest {
     /// Required by POST, where it makes a retry safe. Ignored by PUT.
     pub id: Option<Uuid>,
     #[schema(value_type = String, min_length = 2, max_length = 60)]
-    pub name: Text<2, 60>,
+    pub name: PublicText<2, 60>,
     pub category: SpotCategory,
     #[schema(value_type = String, min_length = 10, max_length = 500)]
-    pub description: Text<10, 500>,
+    pub description: PublicText<10, 500>,
     #[schema(value_type = i32, minimum = 1, maximum = 3)]
     pub price_level: BoundedInteger<1, 3>,
     pub lat: Latitude,

@@ -13,4 +13,4 @@ pub use datetime::{CalendarDate, LocalTime, Timestamp};
 pub use geography::{CountryCode, Latitude, Longitude};
 pub use integer::BoundedInteger;
 pub use money::{Amount, CurrencyCode, Rate};
-pub use text::{OptionalText, Text};
+pub use text::{OptionalText, PublicText, Text};

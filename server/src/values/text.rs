@@ -1,7 +1,8 @@
 use serde::Deserialize;
 
-/// Trimmed text of `MIN` to `MAX` code points.
-#[derive(Debug, Deserialize)]
+/// Trimmed text of `MIN` to `MAX` code points. Control characters other than tab and line feed are
+/// removed, as the app removes them.
+#[derive(Deserialize)]
 #[serde(try_from = "String")]
 pub struct Text<const MIN: usize, const MAX: usize>(String);
 
@@ -14,12 +15,12 @@ impl<const MIN: usize, const MAX: usize> Text<MIN, MAX> {
 impl<const MIN: usize, const MAX: usize> TryFrom<String> for Text<MIN, MAX> {
     type Error = String;
 
-    fn try_from(input: String) -> Result<Self, String> {
-        let text = input.trim();
-        // PostgreSQL cannot store U+0000.
-        if text.contains('\0') {
+    fn try_from(mut input: String) -> Result<Self, String> {
+        if input.contains('\0') {
             return Err("text must not contain U+0000".to_owned());
         }
+        input.retain(|character| !character.is_control() || matches!(character, '\t' | '\n'));
+        let text = input.trim();
         let length = text.chars().count();
         if !(MIN..=MAX).contains(&length) {
             return Err(format!(
@@ -30,8 +31,32 @@ impl<const MIN: usize, const MAX: usize> TryFrom<String> for Text<MIN, MAX> {
     }
 }
 
+/// Text that other users see. It must have a visible character.
+#[derive(Deserialize)]
+#[serde(try_from = "String")]
+pub struct PublicText<const MIN: usize, const MAX: usize>(Text<MIN, MAX>);
+
+impl<const MIN: usize, const MAX: usize> PublicText<MIN, MAX> {
+    pub fn as_str(&self) -> &str {
+        self.0.as_str()
+    }
+}
+
+impl<const MIN: usize, const MAX: usize> TryFrom<String> for PublicText<MIN, MAX> {
+    type Error = String;
+
+    fn try_from(input: String) -> Result<Self, String> {
+        let text = Text::try_from(input)?;
+        let visible_text = text.as_str().replace(is_invisible_character, "");
+        if visible_text.trim().is_empty() {
+            return Err("text must contain a visible character".to_owned());
+        }
+        Ok(Self(text))
+    }
+}
+
 /// Trimmed text of at most `MAX` code points. Absent, null and blank all mean no value.
-#[derive(Debug, Deserialize)]
+#[derive(Deserialize)]
 #[serde(transparent)]
 pub struct OptionalText<const MAX: usize>(Option<Text<0, MAX>>);
 

@@ -44,6 +44,7 @@ async fn sign_up_names_the_invalid_field(pool: PgPool) {
         ("password", json!("1234567")),
         ("password", json!("x".repeat(129))),
         ("displayName", json!(" x ")),
+        ("displayName", json!("\u{200B} \u{200B}")),
         ("displayName", json!("x".repeat(31))),
         ("defaultCurrency", json!("ABC")),
     ] {

@@ -74,6 +74,14 @@ async fn upsert_itinerary_item_stores_blank_note_as_null(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn upsert_itinerary_item_removes_control_characters(pool: PgPool) {
+    let user = create_user(&pool).await;
+    let input = json!({ "note": "\u{1B} Bus\t12\r\nFerry\u{7F}" });
+    let response = put_new_item(&user, user.create_trip().await, input).await;
+    response.assert_json_contains(&json!({ "note": "Bus\t12\nFerry" }));
+}
+
+#[sqlx::test]
 async fn upsert_itinerary_item_names_the_invalid_field(pool: PgPool) {
     let user = create_user(&pool).await;
     let trip_id = user.create_trip().await;

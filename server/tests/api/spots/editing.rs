@@ -42,6 +42,7 @@ async fn create_spot_names_the_invalid_field(pool: PgPool) {
     for (field, value) in [
         ("id", json!(null)),
         ("name", json!(" x ")),
+        ("name", json!("\u{200B}\u{2060}")),
         ("name", json!("x".repeat(61))),
         ("category", json!("bar")),
         ("description", json!("Too short")),
