@@ -25,6 +25,8 @@ fn fold_text(text: &str) -> String {
             // scripts, such as Thai and Devanagari, are part of the spelling.
             '\u{0300}'..='\u{036F}' | '\u{05B0}'..='\u{05BC}' | '\u{064B}'..='\u{065F}' => {}
             '\'' | '‘' | '’' | 'ʻ' | 'ʼ' | 'ʾ' | 'ʿ' | '`' => {}
+            // Variation selectors follow many emoji, and count as combining marks.
+            '\u{FE00}'..='\u{FE0F}' => {}
             // Letters that have no Unicode decomposition.
             'đ' | 'ð' => folded.push('d'),
             'ə' => folded.push('a'),
@@ -70,6 +72,11 @@ mod tests {
     #[test]
     fn normalize_name_removes_punctuation() {
         assert_eq!(normalize_name(" Xi'an (old-town) %_"), "xianoldtown");
+    }
+
+    #[test]
+    fn normalize_name_removes_an_emoji_with_its_variation_selector() {
+        assert_eq!(normalize_name("\u{1F3DD}\u{FE0F} Bali"), "bali");
     }
 
     #[test]
