@@ -97,12 +97,12 @@ fn parse_positive_decimal(input: &str, max_decimal_places: u32) -> Result<Decima
     let value = Decimal::from_str_exact(input)
         .ok()
         .filter(|value| has_plain_syntax && !value.is_zero() && *value < DECIMAL_LIMIT.into())
-        .ok_or_else(|| format!("{input:.40} is not a decimal above 0 and below {DECIMAL_LIMIT}"))?
-        .normalize();
+        .ok_or_else(|| format!("{input:.40} is not a decimal above 0 and below {DECIMAL_LIMIT}"))?;
+    // Trailing zeros count, because an amount such as 50.000 may mean fifty thousand.
     if value.scale() > max_decimal_places {
         return Err(format!(
             "{value} has more than {max_decimal_places} decimal places"
         ));
     }
-    Ok(value)
+    Ok(value.normalize())
 }

@@ -75,6 +75,7 @@ async fn upsert_expense_names_the_invalid_field(pool: PgPool) {
     for (field, value) in [
         ("amount", json!("0")),
         ("amount", json!("1.235")),
+        ("amount", json!("50.000")),
         ("amount", json!("12,50")),
         ("amount", json!("9".repeat(40))),
         ("rate", json!("0")),
