@@ -49,7 +49,7 @@ pub struct Config {
     pub trusted_proxy_count: usize,
 
     /// Comma-separated browser origins that may call the API
-    #[arg(long, env, value_delimiter = ',')]
+    #[arg(long, env, value_delimiter = ',', value_parser = parse_origin)]
     pub cors_allowed_origins: Vec<HeaderValue>,
 
     /// Comma-separated OAuth client ids, one per platform; enables Google sign-in
@@ -103,6 +103,15 @@ impl Config {
         );
         Ok(())
     }
+}
+
+fn parse_origin(input: &str) -> anyhow::Result<HeaderValue> {
+    let origin = input.trim().trim_end_matches('/');
+    ensure!(
+        origin != "*",
+        "expected an origin such as https://example.com, not a wildcard"
+    );
+    Ok(origin.to_ascii_lowercase().parse()?)
 }
 
 fn parse_issuer_url(input: &str) -> Result<IssuerUrl, url::ParseError> {

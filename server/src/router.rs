@@ -59,11 +59,11 @@ pub fn build_router(state: AppState, config: &Config) -> Router {
         .fallback(async |uri: Uri| ApiError::NotFound(format!("route {}", uri.path())))
         .method_not_allowed_fallback(async |method: Method| ApiError::MethodNotAllowed(method))
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
+        .layer(cors)
         .layer(SetResponseHeaderLayer::overriding(
             API_MARKER_HEADER,
             HeaderValue::from_static("1"),
         ))
-        .layer(cors)
         .layer(trace)
         .with_state(state)
 }

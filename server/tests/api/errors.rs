@@ -1,4 +1,3 @@
-use axum::http::header;
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -72,23 +71,4 @@ async fn health_returns_503_when_database_is_unavailable(pool: PgPool) {
         503,
         "database_unavailable",
     );
-}
-
-#[sqlx::test]
-async fn cors_allows_only_configured_origins(pool: PgPool) {
-    let app = TestApp::with_arguments(&pool, &["--cors-allowed-origins=http://localhost:8082"]);
-    for (origin, is_allowed) in [
-        ("http://localhost:8082", true),
-        ("http://localhost:9000", false),
-    ] {
-        let response = app
-            .server
-            .get("/health")
-            .add_header(header::ORIGIN, origin)
-            .await;
-        assert_eq!(
-            response.contains_header(header::ACCESS_CONTROL_ALLOW_ORIGIN),
-            is_allowed
-        );
-    }
 }

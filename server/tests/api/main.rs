@@ -9,6 +9,7 @@ mod expenses;
 mod exports;
 mod features;
 mod google_sign_in;
+mod headers;
 mod itinerary;
 mod migrations;
 mod openapi;

@@ -33,12 +33,8 @@ fn start_sign_up_request(address: &str, body: &str) -> TcpStream {
 
 #[sqlx::test]
 async fn missing_setting_stops_the_server_with_its_name(pool: PgPool) {
-    let output = build_server_command(&pool)
-        .env_remove("JWT_SECRET")
-        .output()
-        .unwrap();
-    assert!(!output.status.success());
-    assert!(String::from_utf8_lossy(&output.stderr).contains("JWT_SECRET"));
+    let variable = "JWT_SECRET";
+    assert_start_fails(build_server_command(&pool).env_remove(variable), variable);
 }
 
 #[sqlx::test]
@@ -55,16 +51,17 @@ async fn invalid_setting_stops_the_server_with_its_name(pool: PgPool) {
         "API_RATE_LIMIT_PER_MINUTE",
         "ALLOW_PLAIN_HTTP",
     ] {
-        let output = build_server_command(&pool)
-            .env(variable, "invalid")
-            .output()
-            .unwrap();
-        assert!(!output.status.success());
-        assert!(
-            String::from_utf8_lossy(&output.stderr).contains(variable),
-            "variable: {variable}"
+        assert_start_fails(
+            build_server_command(&pool).env(variable, "invalid"),
+            variable,
         );
     }
+}
+
+#[sqlx::test]
+async fn wildcard_origin_stops_the_server_with_the_name_of_its_setting(pool: PgPool) {
+    let variable = "CORS_ALLOWED_ORIGINS";
+    assert_start_fails(build_server_command(&pool).env(variable, "*"), variable);
 }
 
 #[sqlx::test]

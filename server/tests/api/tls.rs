@@ -46,12 +46,10 @@ async fn tls_server_does_not_answer_plain_http(pool: PgPool) {
 
 #[sqlx::test]
 async fn public_address_without_tls_stops_the_server(pool: PgPool) {
-    let output = build_server_command(&pool)
-        .env("BIND_ADDRESS", "0.0.0.0:0")
-        .output()
-        .unwrap();
-    assert!(!output.status.success());
-    assert!(String::from_utf8_lossy(&output.stderr).contains("ALLOW_PLAIN_HTTP"));
+    assert_start_fails(
+        build_server_command(&pool).env("BIND_ADDRESS", "0.0.0.0:0"),
+        "ALLOW_PLAIN_HTTP",
+    );
 }
 
 #[test]

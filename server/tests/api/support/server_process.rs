@@ -29,6 +29,18 @@ pub fn build_server_command(pool: &PgPool) -> Command {
     command
 }
 
+/// Runs `command`, and asserts that it fails with an error that contains `expected_text`.
+#[track_caller]
+pub fn assert_start_fails(command: &mut Command, expected_text: &str) {
+    let output = command.output().unwrap();
+    let error_text = String::from_utf8_lossy(&output.stderr);
+    assert!(!output.status.success());
+    assert!(
+        error_text.contains(expected_text),
+        "stderr does not contain {expected_text}: {error_text}"
+    );
+}
+
 /// The real binary, listening on a free loopback port. It is killed on drop.
 pub struct ServerProcess {
     child: Child,
