@@ -8,7 +8,7 @@ use axum::Router;
 use axum_server::accept::NoDelayAcceptor;
 use axum_server::tls_rustls::{RustlsAcceptor, RustlsConfig};
 use axum_server::{Handle, Server};
-use tokio::net::TcpListener;
+use tokio::net::{TcpListener, TcpSocket};
 use tokio_util::sync::CancellationToken;
 
 use crate::config::Config;
@@ -18,6 +18,7 @@ const FIRST_REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 /// Also closes an idle HTTP/1 connection, so it exceeds the 60 s for which proxies keep one.
 const HEADER_READ_TIMEOUT: Duration = Duration::from_secs(75);
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
+const LISTEN_BACKLOG: u32 = 1024;
 
 /// Returns once `shutdown_token` is cancelled and the requests in flight have completed.
 pub async fn serve_router(
@@ -26,8 +27,7 @@ pub async fn serve_router(
     shutdown_token: CancellationToken,
 ) -> anyhow::Result<()> {
     let tls_config = load_tls_config(config).await?;
-    let listener = TcpListener::bind(config.bind_address)
-        .await
+    let listener = bind_listener(config.bind_address)
         .with_context(|| format!("failed to bind BIND_ADDRESS ({})", config.bind_address))?;
     tracing::info!(address = %listener.local_addr()?, "listening");
 
@@ -56,6 +56,19 @@ pub async fn serve_router(
     Ok(())
 }
 
+/// Connections inherit TCP keepalive from the listener. Without it, the socket of a phone that
+/// loses its network during an upload or on an idle HTTP/2 connection is never closed.
+fn bind_listener(address: SocketAddr) -> std::io::Result<TcpListener> {
+    let socket = match address {
+        SocketAddr::V4(_) => TcpSocket::new_v4()?,
+        SocketAddr::V6(_) => TcpSocket::new_v6()?,
+    };
+    socket.set_keepalive(true)?;
+    socket.set_reuseaddr(true)?;
+    socket.bind(address)?;
+    socket.listen(LISTEN_BACKLOG)
+}
+
 async fn load_tls_config(config: &Config) -> anyhow::Result<Option<RustlsConfig>> {
     let (Some(certificate_path), Some(key_path)) =
         (&config.tls_certificate_path, &config.tls_key_path)
@@ -66,4 +79,21 @@ async fn load_tls_config(config: &Config) -> anyhow::Result<Option<RustlsConfig>
         .await
         .map(Some)
         .context("failed to load TLS_CERTIFICATE_PATH and TLS_KEY_PATH")
+}
+
+#[cfg(test)]
+mod tests {
+    use tokio::net::TcpStream;
+
+    use super::*;
+
+    #[tokio::test]
+    async fn accepted_connection_has_tcp_keepalive() {
+        let listener = bind_listener(SocketAddr::from(([127, 0, 0, 1], 0))).unwrap();
+        let address = listener.local_addr().unwrap();
+        let _client = TcpStream::connect(address).await.unwrap();
+        let (connection, _) = listener.accept().await.unwrap();
+        let socket = TcpSocket::from_std_stream(connection.into_std().unwrap());
+        assert!(socket.keepalive().unwrap());
+    }
 }
