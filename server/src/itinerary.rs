@@ -13,8 +13,8 @@ use crate::auth::Session;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path, Query};
 use crate::state::AppState;
-use crate::sync::{DeleteQuery, Entity, RecordPath, SyncWrite, VersionRange};
-use crate::trips::{TripPath, require_owned_trip};
+use crate::sync::{DeleteQuery, Entity, RecordPath, SyncWrite, VersionRange, delete_record};
+use crate::trips::{TripPath, require_owned_trip_if_empty};
 use crate::values::{CalendarDate, Latitude, LocalTime, Longitude, OptionalText, Text, Timestamp};
 
 #[derive(Serialize, ToSchema)]
@@ -89,7 +89,7 @@ async fn list_itinerary_items(
     Path(path): Path<TripPath>,
 ) -> ApiResult<Json<Vec<ItineraryItem>>> {
     let mut connection = pool.acquire().await?;
-    let items = sqlx::query_as!(
+    let records = sqlx::query_as!(
         ItineraryItem,
         r#"SELECT id, trip_id, date, time, title, place_name, lat, lon, note, spot_id, "order",
                   updated_at
@@ -100,10 +100,8 @@ async fn list_itinerary_items(
     )
     .fetch_all(&mut *connection)
     .await?;
-    if items.is_empty() {
-        require_owned_trip(&mut connection, path.trip_id, session.user_id).await?;
-    }
-    Ok(Json(items))
+    require_owned_trip_if_empty(&mut connection, &records, path.trip_id, session.user_id).await?;
+    Ok(Json(records))
 }
 
 #[utoipa::path(
@@ -121,7 +119,7 @@ async fn upsert_itinerary_item(
     request.validate()?;
     let key = path.to_key(Entity::ItineraryItem, session.user_id);
     let mut write = SyncWrite::begin_upsert(&state, key, request.updated_at).await?;
-    let item = sqlx::query_as!(
+    let record = sqlx::query_as!(
         ItineraryItem,
         r#"INSERT INTO itinerary_items (id, owner_id, trip_id, date, time, title, place_name, lat,
                                         lon, note, spot_id, "order", updated_at, version)
@@ -149,7 +147,7 @@ async fn upsert_itinerary_item(
     .fetch_one(write.get_connection())
     .await?;
     write.commit().await?;
-    Ok(Json(item))
+    Ok(Json(record))
 }
 
 #[utoipa::path(
@@ -165,15 +163,7 @@ async fn delete_itinerary_item(
     Query(query): Query<DeleteQuery>,
 ) -> ApiResult<StatusCode> {
     let key = path.to_key(Entity::ItineraryItem, session.user_id);
-    let mut write = SyncWrite::begin_delete(&state, key, query.updated_at).await?;
-    sqlx::query!(
-        "DELETE FROM itinerary_items WHERE id = $1 AND owner_id = $2",
-        key.id,
-        key.owner_id
-    )
-    .execute(write.get_connection())
-    .await?;
-    write.commit().await?;
+    delete_record(&state, key, query.updated_at).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

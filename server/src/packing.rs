@@ -12,8 +12,8 @@ use crate::auth::Session;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
 use crate::state::AppState;
-use crate::sync::{DeleteQuery, Entity, RecordPath, SyncWrite, VersionRange};
-use crate::trips::{TripPath, require_owned_trip};
+use crate::sync::{DeleteQuery, Entity, RecordPath, SyncWrite, VersionRange, delete_record};
+use crate::trips::{TripPath, require_owned_trip_if_empty};
 use crate::values::{BoundedInteger, Text, Timestamp};
 
 #[derive(Clone, Copy, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -84,9 +84,7 @@ async fn list_packing_items(
     )
     .fetch_all(&mut *connection)
     .await?;
-    if records.is_empty() {
-        require_owned_trip(&mut connection, path.trip_id, session.user_id).await?;
-    }
+    require_owned_trip_if_empty(&mut connection, &records, path.trip_id, session.user_id).await?;
     Ok(Json(records))
 }
 
@@ -144,15 +142,7 @@ async fn delete_packing_item(
     Query(query): Query<DeleteQuery>,
 ) -> ApiResult<StatusCode> {
     let key = path.to_key(Entity::PackingItem, session.user_id);
-    let mut write = SyncWrite::begin_delete(&state, key, query.updated_at).await?;
-    sqlx::query!(
-        "DELETE FROM packing_items WHERE id = $1 AND owner_id = $2",
-        key.id,
-        key.owner_id
-    )
-    .execute(write.get_connection())
-    .await?;
-    write.commit().await?;
+    delete_record(&state, key, query.updated_at).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

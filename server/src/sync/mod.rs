@@ -6,4 +6,4 @@ mod write;
 
 pub use pull::{SyncChanges, VersionRange, build_routes, load_changes};
 pub use record::{DeleteQuery, Entity, RecordKey, RecordPath};
-pub use write::SyncWrite;
+pub use write::{SyncWrite, delete_record};

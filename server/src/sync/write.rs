@@ -10,8 +10,8 @@ use crate::state::AppState;
 use crate::trips::require_owned_trip;
 use crate::values::Timestamp;
 
-/// An open transaction for a write that has passed every shared rule. The caller writes or
-/// deletes the entity's own row through `get_connection`, then calls `commit`.
+/// An open transaction for a write that has passed every shared rule. The caller of
+/// `begin_upsert` writes the entity's own row through `get_connection`, then calls `commit`.
 pub struct SyncWrite {
     transaction: PgTransaction<'static>,
     event_hub: EventHub,
@@ -25,6 +25,24 @@ struct StoredRecord {
     trip_id: Option<Uuid>,
     updated_at: Timestamp,
     is_deleted: bool,
+}
+
+/// Writes a tombstone even for an unknown id, because an older upsert may still arrive.
+pub async fn delete_record(
+    state: &AppState,
+    key: RecordKey,
+    updated_at: Timestamp,
+) -> ApiResult<()> {
+    let mut write = SyncWrite::begin(state, key).await?;
+    // The deletion of a trip is final, so it does not compete by timestamp.
+    if let Some(stored) = write.find_stored_record().await?
+        && key.entity != Entity::Trip
+    {
+        check_is_later(updated_at, &stored)?;
+    }
+    write.upsert_tombstone(updated_at).await?;
+    write.delete_row().await?;
+    write.commit().await
 }
 
 impl SyncWrite {
@@ -46,23 +64,6 @@ impl SyncWrite {
             write.check_count_limit().await?;
             write.delete_tombstone().await?;
         }
-        Ok(write)
-    }
-
-    /// Writes a tombstone even for an unknown id, because an older upsert may still arrive.
-    pub async fn begin_delete(
-        state: &AppState,
-        key: RecordKey,
-        updated_at: Timestamp,
-    ) -> ApiResult<Self> {
-        let mut write = Self::begin(state, key).await?;
-        // The deletion of a trip is final, so it does not compete by timestamp.
-        if let Some(stored) = write.find_stored_record().await?
-            && key.entity != Entity::Trip
-        {
-            check_is_later(updated_at, &stored)?;
-        }
-        write.upsert_tombstone(updated_at).await?;
         Ok(write)
     }
 
@@ -152,6 +153,34 @@ impl SyncWrite {
                 "{entity} count ({record_count}) has reached the limit"
             )));
         }
+        Ok(())
+    }
+
+    async fn delete_row(&mut self) -> ApiResult<()> {
+        let RecordKey { id, owner_id, .. } = self.key;
+        let statement = match self.key.entity {
+            Entity::Trip => sqlx::query!(
+                "DELETE FROM trips WHERE id = $1 AND owner_id = $2",
+                id,
+                owner_id
+            ),
+            Entity::ItineraryItem => sqlx::query!(
+                "DELETE FROM itinerary_items WHERE id = $1 AND owner_id = $2",
+                id,
+                owner_id
+            ),
+            Entity::PackingItem => sqlx::query!(
+                "DELETE FROM packing_items WHERE id = $1 AND owner_id = $2",
+                id,
+                owner_id
+            ),
+            Entity::Expense => sqlx::query!(
+                "DELETE FROM expenses WHERE id = $1 AND owner_id = $2",
+                id,
+                owner_id
+            ),
+        };
+        statement.execute(self.get_connection()).await?;
         Ok(())
     }
 

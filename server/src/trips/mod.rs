@@ -12,12 +12,12 @@ use crate::auth::Session;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path};
 use crate::state::AppState;
-use crate::sync::{RecordKey, SyncWrite, VersionRange};
+use crate::sync::{RecordKey, SyncWrite, VersionRange, delete_record};
 use crate::values::Timestamp;
 use queries::{load_trip, replace_destinations, store_trip};
 use types::TripRequest;
 
-pub use queries::{load_changed_trips, require_owned_trip};
+pub use queries::{load_changed_trips, require_owned_trip, require_owned_trip_if_empty};
 pub use types::{Trip, TripPath};
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
@@ -73,14 +73,6 @@ async fn delete_trip(
     Path(path): Path<TripPath>,
 ) -> ApiResult<StatusCode> {
     let key = RecordKey::for_trip(path.trip_id, session.user_id);
-    let mut write = SyncWrite::begin_delete(&state, key, Timestamp::now()).await?;
-    sqlx::query!(
-        "DELETE FROM trips WHERE id = $1 AND owner_id = $2",
-        key.id,
-        key.owner_id
-    )
-    .execute(write.get_connection())
-    .await?;
-    write.commit().await?;
+    delete_record(&state, key, Timestamp::now()).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -23,6 +23,19 @@ pub async fn require_owned_trip(
     Ok(())
 }
 
+/// Skips the query when `records`, selected by `trip_id` and `owner_id`, already proves ownership.
+pub async fn require_owned_trip_if_empty<Record>(
+    connection: &mut PgConnection,
+    records: &[Record],
+    trip_id: Uuid,
+    owner_id: Uuid,
+) -> ApiResult<()> {
+    if records.is_empty() {
+        require_owned_trip(connection, trip_id, owner_id).await?;
+    }
+    Ok(())
+}
+
 pub async fn load_trip(connection: &mut PgConnection, key: RecordKey) -> ApiResult<Trip> {
     sqlx::query_as!(
         Trip,
