@@ -61,6 +61,12 @@ export async function enterText(label: string, text: string) {
   await runAndSettle(() => fireEvent.changeText(input, text));
 }
 
+export async function chooseCurrency(code: string) {
+  await pressButton(/^Currency:/);
+  await enterText("Search currencies", code);
+  await pressButton(code);
+}
+
 export async function openFirstTrip() {
   const [tripRow] = await screen.findAllByTestId("trip-row");
   await runAndSettle(() => fireEvent.press(tripRow!));

@@ -4,6 +4,7 @@ import type { Expense, Trip } from "@/shared/sync/entities";
 
 import { createExpense, createTrip, DEFAULT_TRIP_ID } from "../../../dev/demo/factories";
 import {
+  chooseCurrency,
   enterText,
   listSentRecords,
   openFirstTrip,
@@ -22,12 +23,6 @@ async function openBudget(expenses: Expense[] = [], overrides: Partial<Trip> = {
   await openFirstTrip();
   await pressControl("tab", "Budget");
   return device;
-}
-
-async function chooseCurrency(code: string) {
-  await pressButton(/^Currency:/);
-  await enterText("Search currencies", code);
-  await pressButton(code);
 }
 
 const getHeadlineAmount = () => screen.getByTestId("headline-amount");

@@ -9,6 +9,7 @@ import {
   DEFAULT_TRIP_ID,
 } from "../../../dev/demo/factories";
 import {
+  chooseCurrency,
   enterText,
   listSentRecords,
   openFirstTrip,
@@ -152,4 +153,19 @@ it("reverts the dates and the items, but not the name, on Undo after Move plans 
     { date: "2027-03-02" },
     { name: "Laos", startDate: "2027-03-01" },
   ]);
+});
+
+it("clears an edited budget when the currency changes", async () => {
+  await openTripEditor({ budget: "500.00" });
+  await enterText("Budget", "600");
+  await chooseCurrency("THB");
+  expect(screen.getByLabelText("Budget")).toHaveDisplayValue("");
+});
+
+it("restores the saved budget when the saved currency is chosen again", async () => {
+  await openTripEditor({ budget: "500.00" });
+  await chooseCurrency("THB");
+  await enterText("Budget", "19000");
+  await chooseCurrency("EUR");
+  expect(screen.getByLabelText("Budget")).toHaveDisplayValue("500.00");
 });

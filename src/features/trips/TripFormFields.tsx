@@ -103,12 +103,12 @@ export function MoneyFields({ form }: Props): ReactElement {
   const openOverlay = useOpenOverlay();
 
   function changeCurrency(code: string): void {
+    if (code === currency) return;
     setValue("currency", code, { shouldDirty: true });
-    // The saved budget is an amount in the saved currency, and is never relabelled.
-    if (code !== saved?.currency && budget === saved?.budget)
-      setValue("budget", "", { shouldDirty: true });
-    if (code === saved?.currency && budget === "")
-      setValue("budget", saved.budget ?? "", { shouldDirty: true });
+    // A trip's budget is never relabelled, so another currency asks for it again.
+    if (saved?.budget) {
+      setValue("budget", code === saved.currency ? saved.budget : "", { shouldDirty: true });
+    }
   }
 
   function openCurrencySheet(): void {
