@@ -32,6 +32,14 @@ it.each(["VND", "JPY", "IDR"])("parses 50.000 as fifty thousand in %s", (currenc
   expect(parseAmount("50.000", currency)).toEqual({ value: "50000.00" });
 });
 
+it("parses 1500.000, with only its last group marked, as 1,500,000 VND", () => {
+  expect(parseAmount("1500.000", "VND")).toEqual({ value: "1500000.00" });
+});
+
+it("rejects 1500.000 as ambiguous in a currency with minor units", () => {
+  expect(parseAmount("1500.000", "LAK").error).toMatch(/could mean two things/);
+});
+
 it("says how to type an ambiguous amount", () => {
   expect(parseAmount("1.235", "JOD")).toEqual({
     error: "“1.235” could mean two things. Type 1235, or use at most 2 decimals.",

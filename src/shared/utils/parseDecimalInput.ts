@@ -18,6 +18,9 @@ const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 /** An integer in groups of three digits, or in the Indian style (1,25,000), with one separator. */
 const GROUPED_INTEGER = /^(?:[1-9]\d{0,2}([.,])(?:\d{3}\1)*|[1-9]\d?,(?:\d{2},)+)\d{3}$/;
 
+/** One separator before three digits, as in 50.000, is either grouping or a decimal point. */
+const AMBIGUOUS_AMOUNT = /^[1-9]\d*[.,]\d{3}$/;
+
 /** Parses a positive number that was typed with a comma or a dot as the decimal separator. */
 export function parseDecimalInput(input: string, options: DecimalInputKind): DecimalInputResult {
   const text = normalizeNumberText(input);
@@ -45,14 +48,11 @@ function removeGrouping(text: string, options: DecimalInputKind): DecimalInputRe
   const separatorCount = text.length - digits.length;
   if (separatorCount === 0) return { value: text };
 
-  if (GROUPED_INTEGER.test(text)) {
-    if (separatorCount > 1) return { value: digits };
-    // One separator before three digits, as in 50.000, is either grouping or a decimal point.
-    if (options.kind === "amount") {
-      return hasMinorUnits(options.currency)
-        ? { error: `“${text}” could mean two things. Type ${digits}, or use at most 2 decimals.` }
-        : { value: digits };
-    }
+  if (separatorCount > 1 && GROUPED_INTEGER.test(text)) return { value: digits };
+  if (options.kind === "amount" && AMBIGUOUS_AMOUNT.test(text)) {
+    return hasMinorUnits(options.currency)
+      ? { error: `“${text}” could mean two things. Type ${digits}, or use at most 2 decimals.` }
+      : { value: digits };
   }
 
   const separatorIndex = Math.max(text.lastIndexOf("."), text.lastIndexOf(","));
