@@ -54,6 +54,14 @@ describe("addItem", () => {
     ]);
   });
 
+  it("leaves a gap of 1024 between order values", () => {
+    let items: ItineraryItem[] = [];
+    for (const item of createDayItems(["A", "B"], { order: 0 })) {
+      items = applyChangesToList(items, addItem(items, item));
+    }
+    expect(items.map(({ order }) => order)).toEqual([1024, 2048]);
+  });
+
   it("inserts timed items by time, and equal times in the order added", () => {
     let items: ItineraryItem[] = [];
     for (const item of createDayItems(["C 18:00", "A 09:00", "B 09:00", "M 00:00"])) {
@@ -136,6 +144,12 @@ it("moveAllItems merges timed items by time and appends untimed ones", () => {
     ...createDayItems(["U", "B 12:00"], { date: DAY_2 }),
   ];
   expect(getTitlesAfter(items, moveAllItems(items, DAY_2, DAY_1))).toEqual(["A", "B", "C", "U"]);
+});
+
+it("moveAllItems writes only the moved items when the target day has gaps", () => {
+  const moved = createItineraryItem({ date: DAY_2 });
+  const items = [moved, ...[1024, 1536, 2048].map((order) => createItineraryItem({ order }))];
+  expect(moveAllItems(items, DAY_2, DAY_1).map(({ record }) => record)).toEqual([moved]);
 });
 
 it("shiftItemDates moves dated items and leaves undated ones", () => {

@@ -1,8 +1,11 @@
 // Each function takes all items of one trip, and returns the changes for one action.
 
 import type { ItineraryItem } from "@/shared/sync/entities";
-import { pickChangedFields, type RecordChange } from "@/shared/sync/recordChanges";
-import { insertAtIndex } from "@/shared/utils/collections";
+import {
+  applyChangesToList,
+  pickChangedFields,
+  type RecordChange,
+} from "@/shared/sync/recordChanges";
 import { addDays } from "@/shared/utils/dates";
 
 import { findNearestValidIndex, selectItemsByDate } from "./sortDayItems";
@@ -67,22 +70,15 @@ export function moveAllItems(
   toDate: string | null,
 ): ItemChange[] {
   if (fromDate === toDate) return [];
-  let mergedItems = selectItemsByDate(items, toDate);
-  for (const item of selectItemsByDate(items, fromDate)) {
-    const index = findNearestValidIndex(mergedItems, { ...item, date: toDate }, END_INDEX);
-    mergedItems = insertAtIndex(mergedItems, index, item);
+  const movedItems = selectItemsByDate(items, fromDate);
+  let affectedItems = [...movedItems, ...selectItemsByDate(items, toDate)];
+  const changes: ItemChange[] = [];
+  for (const item of movedItems) {
+    const itemChanges = updateItem(affectedItems, item, { date: toDate });
+    affectedItems = applyChangesToList(affectedItems, itemChanges);
+    changes.push(...itemChanges);
   }
-  return mergedItems.flatMap((record, index): ItemChange[] => {
-    if (record.date === toDate) return renumberItem(record, index);
-    return [
-      {
-        entity: "itineraryItem",
-        op: "update",
-        record,
-        fields: { date: toDate, order: getOrderAtIndex(index) },
-      },
-    ];
-  });
+  return changes;
 }
 
 /** Moves every dated item of `items` by `dayOffset` days. */
