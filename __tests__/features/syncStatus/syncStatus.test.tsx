@@ -68,6 +68,14 @@ it("names a change that the server rejected", async () => {
   expect(screen.getByText(/This affects “Night market”/)).toBeOnTheScreen();
 });
 
+it("reports a deletion that the server rejected", async () => {
+  const { fakeApi } = await addItemWithHandler(() => ({ status: 200 }));
+  fakeApi.handlers.DELETE = () => createErrorResponse(404, "not_found");
+  await pressButton("Night market");
+  await pressButton("Delete");
+  expect(screen.getByText(/This affects a deleted plan/)).toBeOnTheScreen();
+});
+
 it.each([
   ["is running", respondNever, "Getting your trips…"],
   ["has failed", respondUnavailable, "Your trips aren't here yet"],

@@ -1,25 +1,20 @@
 import { formatMoneyWithCode } from "@/shared/utils/formatMoney";
 import { formatCount } from "@/shared/utils/text";
 
-import type { RecordTypes } from "./entities";
+import { ENTITY_DEFINITIONS } from "./entities";
 import type { RejectedChange } from "./pullChanges";
 
 const MAX_NAMED_RECORD_COUNT = 3;
 
+type NamingFields = Partial<Record<"name" | "title" | "amount" | "currency", string>>;
+
 function getRecordName({ entity, payload }: RejectedChange): string {
-  const record: unknown = payload;
-  switch (entity) {
-    case "trip":
-      return `the trip “${(record as RecordTypes[typeof entity]).name}”`;
-    case "itineraryItem":
-      return `“${(record as RecordTypes[typeof entity]).title}”`;
-    case "packingItem":
-      return `“${(record as RecordTypes[typeof entity]).name}”`;
-    case "expense": {
-      const { amount, currency } = record as RecordTypes[typeof entity];
-      return `an expense of ${formatMoneyWithCode(amount, currency)}`;
-    }
-  }
+  // The payload of a deletion has none of these fields.
+  const { name, title, amount, currency } = payload as NamingFields;
+  if (amount && currency) return `an expense of ${formatMoneyWithCode(amount, currency)}`;
+  if (name) return entity === "trip" ? `the trip “${name}”` : `“${name}”`;
+  if (title) return `“${title}”`;
+  return `a deleted ${ENTITY_DEFINITIONS[entity].displayName}`;
 }
 
 /** Returns one message that names what the server did not save. */

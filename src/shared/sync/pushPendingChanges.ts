@@ -69,8 +69,6 @@ function buildRequest({ entity, op, payload }: PendingChange): ApiRequest {
 async function recordRejection(transaction: QueryExecutor, change: PendingChange): Promise<void> {
   // A pull from cursor 0 replaces the local data, which removes the rejected write.
   await transaction.update(account).set({ syncCursor: 0 });
-  // A deletion is only rejected when its trip is gone, so nothing was lost.
-  if (change.op === "delete") return;
   await transaction
     .insert(rejectedChanges)
     .values(change)
