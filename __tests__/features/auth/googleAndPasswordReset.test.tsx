@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { ApiError } from "@/shared/api/ApiError";
 import type { RequestIdToken } from "@/shared/device/DeviceServices";
 
 import { createErrorResponse, type FakeApi } from "../../../dev/fakes/createFakeApi";
@@ -31,8 +32,16 @@ it("tells the owner of a password account to use the password", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent(/Sign in with your password/);
 });
 
-it("offers Retry when Google cannot be reached", async () => {
-  await renderSignIn({}, () => Promise.reject(new Error("discovery failed")));
+it("shows No connection when Google is unreachable", async () => {
+  await renderSignIn({}, () =>
+    Promise.reject(new ApiError("unreachable", null, "discovery failed")),
+  );
+  await pressButton("Continue with Google");
+  expect(screen.getByRole("alert")).toHaveTextContent("No connection");
+});
+
+it("offers Retry when the code exchange fails", async () => {
+  await renderSignIn({}, () => Promise.reject(new Error("invalid_grant")));
   await pressButton("Continue with Google");
   expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
 });

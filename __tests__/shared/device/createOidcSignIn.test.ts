@@ -1,11 +1,11 @@
-import { AuthRequest, exchangeCodeAsync } from "expo-auth-session";
+import { AuthRequest, exchangeCodeAsync, fetchDiscoveryAsync } from "expo-auth-session";
 
 import { createOidcSignIn } from "@/shared/device/createOidcSignIn";
 
 jest.mock("expo-auth-session", () => ({
   AuthRequest: jest.fn(),
   Prompt: {},
-  fetchDiscoveryAsync: async () => ({}),
+  fetchDiscoveryAsync: jest.fn(async () => ({})),
   exchangeCodeAsync: jest.fn(async () => ({ idToken: "id-token" })),
 }));
 
@@ -44,4 +44,9 @@ it("rejects when the code exchange fails", async () => {
   await expect(
     signInWithPromptResult({ type: "success", params: { code: "code" } }),
   ).rejects.toThrow("invalid_grant");
+});
+
+it("rejects as unreachable when discovery fails", async () => {
+  jest.mocked(fetchDiscoveryAsync).mockRejectedValueOnce(new Error("Network request failed"));
+  await expect(signInWithPromptResult({})).rejects.toMatchObject({ code: "unreachable" });
 });

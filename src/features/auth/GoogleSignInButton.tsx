@@ -34,6 +34,7 @@ export function GoogleSignInButton({
   const signIn = (): void => mutate(requestGoogleIdToken);
   return (
     <>
+      {error && <GoogleErrorBanner error={error} onRetry={signIn} />}
       <Button
         variant="secondary"
         icon="logo-google"
@@ -41,7 +42,6 @@ export function GoogleSignInButton({
         onPress={signIn}
         isLoading={isPending}
       />
-      {error && <GoogleErrorBanner error={error} onRetry={signIn} />}
     </>
   );
 }
@@ -58,11 +58,6 @@ function GoogleErrorBanner({
   }
   if (error instanceof ApiError) return <RequestErrorBanner error={error} onRetry={onRetry} />;
   return (
-    <Banner
-      tone="warning"
-      icon="cloud-offline-outline"
-      message="Couldn't sign in with Google. Check your connection."
-      action={{ label: "Retry", onPress: onRetry }}
-    />
+    <Banner message="Couldn't sign in with Google." action={{ label: "Retry", onPress: onRetry }} />
   );
 }

@@ -5,7 +5,7 @@ export type ApiErrorCode = ApiSchemas["ErrorCode"] | "unreachable";
 export class ApiError extends Error {
   override readonly name = "ApiError";
 
-  /** `status` is null when `code` is "unreachable": no response came from Daypack's server. */
+  /** `status` is null when `code` is "unreachable": no response came from the expected server. */
   constructor(
     readonly code: ApiErrorCode,
     readonly status: number | null,

@@ -1,6 +1,8 @@
 import { AuthRequest, exchangeCodeAsync, fetchDiscoveryAsync, Prompt } from "expo-auth-session";
 import { randomUUID } from "expo-crypto";
 
+import { ApiError } from "@/shared/api/ApiError";
+
 import type { RequestIdToken } from "./DeviceServices";
 
 type Options = { issuerUrl: string; clientId: string; redirectUri: string };
@@ -8,7 +10,9 @@ type Options = { issuerUrl: string; clientId: string; redirectUri: string };
 /** The OpenID Connect authorization code flow with PKCE, in the system browser. */
 export function createOidcSignIn({ issuerUrl, clientId, redirectUri }: Options): RequestIdToken {
   return async (emailHint) => {
-    const discovery = await fetchDiscoveryAsync(issuerUrl);
+    const discovery = await fetchDiscoveryAsync(issuerUrl).catch((error: unknown) => {
+      throw new ApiError("unreachable", null, `discovery at ${issuerUrl} failed: ${error}`);
+    });
     const nonce = randomUUID();
     const request = new AuthRequest({
       clientId,
