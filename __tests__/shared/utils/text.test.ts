@@ -1,4 +1,4 @@
-import { createTextSchema } from "@/shared/utils/text";
+import { createTextSchema, quoteName } from "@/shared/utils/text";
 
 const schema = createTextSchema(80);
 
@@ -24,6 +24,29 @@ it.each([
   expect(schema.parse(`Night${character} train`)).toBe("Night train");
 });
 
-it("keeps line breaks and joined emoji", () => {
-  expect(schema.parse("Hike\n🧗‍♀️")).toBe("Hike\n🧗‍♀️");
+it("keeps joined emoji", () => {
+  expect(schema.parse("Hike 🧗‍♀️")).toBe("Hike 🧗‍♀️");
+});
+
+it("keeps line breaks in multiline text", () => {
+  const multilineSchema = createTextSchema(80, { isMultiline: true });
+  expect(multilineSchema.parse("Car 7\r\nBerth 12")).toBe("Car 7\nBerth 12");
+});
+
+it("replaces line breaks and repeated spaces in a single line with one space", () => {
+  expect(schema.parse("Night  train\nnorth")).toBe("Night train north");
+});
+
+it("trims zero-width spaces", () => {
+  expect(schema.parse("\u200B Pai\u200B")).toBe("Pai");
+});
+
+it("composes accents that were typed as separate characters", () => {
+  expect(schema.parse("Hue\u0302\u0301")).toBe("Hu\u1EBF");
+});
+
+it("quoteName abbreviates a long name", () => {
+  expect(quoteName("Overnight sleeper bus across the mountains")).toBe(
+    "“Overnight sleeper bus across th…”",
+  );
 });

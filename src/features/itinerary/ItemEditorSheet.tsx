@@ -14,6 +14,7 @@ import { FormButtons } from "@/shared/ui/form/FormButtons";
 import { TextField } from "@/shared/ui/form/TextField";
 import { FormSheet } from "@/shared/ui/overlay/FormSheet";
 import { useCurrentOverlay } from "@/shared/ui/overlay/OverlayContext";
+import { quoteName } from "@/shared/utils/text";
 
 import { formatSectionName } from "./formatSectionName";
 import { addItem, deleteItem, updateItem } from "./itemChanges";
@@ -80,7 +81,8 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
   });
 
   async function deleteAndClose(itemToDelete: ItineraryItem): Promise<void> {
-    if (await commitChanges(deleteItem(itemToDelete), `Deleted “${itemToDelete.title}”`)) close();
+    if (await commitChanges(deleteItem(itemToDelete), `Deleted ${quoteName(itemToDelete.title)}`))
+      close();
   }
 
   const footer = (
@@ -104,7 +106,11 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
   return (
     <FormSheet title={item ? "Edit plan" : "Add plan"} isDirty={isDirty} footer={footer}>
       {lastAdded && (
-        <Banner tone="success" icon="checkmark-circle" message={`Added “${lastAdded.title}”`} />
+        <Banner
+          tone="success"
+          icon="checkmark-circle"
+          message={`Added ${quoteName(lastAdded.title)}`}
+        />
       )}
       <TextField
         control={control}

@@ -13,7 +13,7 @@ export const itemFormSchema = z
     date: z.string().nullable(),
     time: z.string().nullable(),
     place: z.custom<ItemPlace>(),
-    note: createTextSchema(500),
+    note: createTextSchema(500, { isMultiline: true }),
   })
   .transform(({ place, note, ...fields }) => ({ ...fields, ...place, note: note || null }));
 

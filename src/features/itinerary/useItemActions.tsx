@@ -7,6 +7,7 @@ import { Dialog } from "@/shared/ui/overlay/Dialog";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import type { RowDrop } from "@/shared/ui/ReorderableList";
 import { formatTime } from "@/shared/utils/formatDates";
+import { quoteName } from "@/shared/utils/text";
 
 import type { ItineraryRow, ItinerarySection } from "./buildItineraryLayout";
 import { DayPickerSheet } from "./DayPickerSheet";
@@ -108,6 +109,6 @@ function describeMove(trip: Trip, item: ItineraryItem, fields: ItemFields): stri
       : "Moved to Unscheduled, with its time but no date";
   }
   if (date !== item.date) return `Moved to ${formatSectionName(trip, date)}`;
-  if (time === item.time) return `Moved “${item.title}”`;
+  if (time === item.time) return `Moved ${quoteName(item.title)}`;
   return time === null ? "Moved, and its time removed" : `Moved to ${formatTime(time)}`;
 }

@@ -7,7 +7,7 @@ import { useCommitChanges } from "@/shared/sync/useCommitChanges";
 import { MenuSheet } from "@/shared/ui/overlay/MenuSheet";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { useShowToast } from "@/shared/ui/Toast";
-import { formatCount } from "@/shared/utils/text";
+import { formatCount, quoteName } from "@/shared/utils/text";
 
 import { CopyFromTripSheet } from "./CopyFromTripSheet";
 import { copyPackingItems, setItemsPacked } from "./packingChanges";
@@ -32,7 +32,7 @@ export function usePackingActions(tripId: string, items: readonly PackingItem[])
   const deleteItem = useLatestCallback((record: PackingItem) => {
     void commitChanges(
       [{ entity: "packingItem", op: "delete", record }],
-      `Deleted “${record.name}”`,
+      `Deleted ${quoteName(record.name)}`,
     );
   });
   const editItem = useLatestCallback((item: PackingItem) =>

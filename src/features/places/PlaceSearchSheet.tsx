@@ -10,7 +10,7 @@ import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { ScrollBody } from "@/shared/ui/ScrollBody";
 import { SectionLabel } from "@/shared/ui/SectionLabel";
 import type { MapRegion, Position } from "@/shared/utils/geo";
-import { cleanText } from "@/shared/utils/text";
+import { cleanLine } from "@/shared/utils/text";
 
 import { getCountryName } from "./placeNames";
 import { PlacePickerSheet } from "./PlacePickerSheet";
@@ -46,7 +46,7 @@ export function PlaceSearchSheet({
   const { close } = useCurrentOverlay();
   const openOverlay = useOpenOverlay();
   const [text, setText] = useState(initialQuery);
-  const query = cleanText(text);
+  const query = cleanLine(text);
   const search = usePlaceSearch(query);
   const isValidName = search.status !== "idle" && search.status !== "tooLong";
   const canUseName = onSelectName !== undefined && isValidName;

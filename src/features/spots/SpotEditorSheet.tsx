@@ -13,6 +13,7 @@ import { RequestErrorBanner } from "@/shared/ui/RequestErrorBanner";
 import { Text } from "@/shared/ui/Text";
 import { useShowToast } from "@/shared/ui/Toast";
 import { type MapRegion, type Position, WORLD_REGION } from "@/shared/utils/geo";
+import { quoteName } from "@/shared/utils/text";
 
 import { CategoryField, PositionField, PriceLevelField } from "./SpotFormFields";
 import { createEmptyFormValues, spotFormSchema, toFormValues } from "./spotFormSchema";
@@ -41,7 +42,7 @@ export function SpotEditorSheet({
   });
   const { saveSpot, isSaving, error, limitMessage } = useSaveSpot(spot, (savedSpot) => {
     close();
-    if (!spot) showToast({ message: `Shared “${savedSpot.name}”` });
+    if (!spot) showToast({ message: `Shared ${quoteName(savedSpot.name)}` });
     onSaved(savedSpot);
   });
 

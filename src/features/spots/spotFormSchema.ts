@@ -13,7 +13,7 @@ export const spotFormSchema = z.object({
     "Give this spot a name of at least 2 characters.",
   ),
   category: z.custom<SpotCategory>(),
-  description: createTextSchema(500).refine(
+  description: createTextSchema(500, { isMultiline: true }).refine(
     (description) => countCodePoints(description) >= 10,
     "Say a little more: at least 10 characters.",
   ),

@@ -10,6 +10,7 @@ import { useCurrentOverlay } from "@/shared/ui/overlay/OverlayContext";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { useShowToast } from "@/shared/ui/Toast";
 import { listKeys } from "@/shared/utils/collections";
+import { quoteName } from "@/shared/utils/text";
 
 import { deleteSpot, reportSpot, upvoteSpot } from "./api";
 import { getSpotKey, useSpotCache } from "./useSpotCache";
@@ -62,7 +63,7 @@ export function useSpotActions(spot: Spot): SpotActions {
         await deleteSpot(api, id);
         await storeWriteResult(id, null);
         close();
-        showToast({ message: `Deleted “${name}”` });
+        showToast({ message: `Deleted ${quoteName(name)}` });
     }
   }
 

@@ -1,14 +1,25 @@
 import { z } from "zod";
 
+const MAX_QUOTED_NAME_LENGTH = 32;
+
 /** Control characters other than tab and line feed, and unpaired surrogates. */
 const UNSTORABLE_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 
-/** Trims `text` and removes invisible characters that pasting can add and the server rejects. */
+/** Includes the zero-width space, which `trim` leaves. */
+const OUTER_SPACES = /^[\s\u200B]+|(?<![\s\u200B])[\s\u200B]+$/g;
+
+/** Trims `text`, composes its accents, and removes the characters that the server rejects. */
 export function cleanText(text: string): string {
   return Array.from(text)
     .filter((character) => character.length > 1 || !UNSTORABLE_CHARACTERS.test(character))
     .join("")
-    .trim();
+    .normalize("NFC")
+    .replace(OUTER_SPACES, "");
+}
+
+/** `cleanText` for a single line. Each run of spaces and line breaks becomes one space. */
+export function cleanLine(text: string): string {
+  return cleanText(text).replace(/[ \t\n]+/g, " ");
 }
 
 export function countCodePoints(text: string): number {
@@ -17,6 +28,12 @@ export function countCodePoints(text: string): number {
 
 export function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join("");
+}
+
+/** Quotes a record's name for a short message, and abbreviates a long one. */
+export function quoteName(name: string): string {
+  const isLong = countCodePoints(name) > MAX_QUOTED_NAME_LENGTH;
+  return isLong ? `“${truncateText(name, MAX_QUOTED_NAME_LENGTH - 1).trimEnd()}…”` : `“${name}”`;
 }
 
 /** Removes case, accents and outer spaces, for comparing what people type. */
@@ -35,10 +52,10 @@ export function formatCount(count: number, singular: string): string {
 }
 
 /** A schema for cleaned text of at most `maxLength` code points. */
-export function createTextSchema(maxLength: number): z.ZodString {
+export function createTextSchema(maxLength: number, { isMultiline = false } = {}): z.ZodString {
   return z
     .string()
-    .overwrite(cleanText)
+    .overwrite(isMultiline ? cleanText : cleanLine)
     .refine((text) => countCodePoints(text) <= maxLength, {
       error: ({ input }) =>
         `Keep it to ${maxLength} characters. This has ${countCodePoints(String(input))}.`,
