@@ -16,24 +16,39 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::auth::Session;
 use crate::error::{ApiError, ApiResult};
-use crate::extract::{Json, Path};
+use crate::extract::{Json, Path, Query};
 use crate::state::AppState;
 use crate::users::lock_user;
 use daily_limit::record_spot_creation;
-use queries::{insert_spot, load_spot, lock_own_spot, update_own_spot};
-use types::{Spot, SpotPath, SpotRequest};
+use queries::{delete_own_spot, insert_spot, load_spot, load_spots, update_own_spot};
+use search::SpotSearch;
+use types::{Spot, SpotPath, SpotQuery, SpotRequest};
 
 pub use contributions::{SpotContributions, load_spot_contributions, lock_contributed_spots};
 pub use daily_limit::SPOT_CREATION_LIMIT;
-pub use search::SpotSort;
+pub use types::SpotSort;
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-        .routes(routes!(search::list_spots, create_spot))
+        .routes(routes!(list_spots, create_spot))
         .routes(routes!(duplicates::list_duplicate_spots))
         .routes(routes!(get_spot, update_spot, delete_spot))
         .routes(routes!(feedback::upvote_spot))
         .routes(routes!(feedback::report_spot))
+}
+
+/// Returns at most 300 spots inside `bbox`.
+#[utoipa::path(get, path = "/spots", params(SpotQuery), responses((status = OK, body = Vec<Spot>)))]
+async fn list_spots(
+    State(pool): State<PgPool>,
+    session: Session,
+    Query(query): Query<SpotQuery>,
+) -> ApiResult<Json<Vec<Spot>>> {
+    let mut connection = pool.acquire().await?;
+    let search = SpotSearch::new(query, session.user_id);
+    let ids = search.find_ids(&mut connection).await?;
+    let spots = load_spots(&mut connection, &ids, session.user_id).await?;
+    Ok(Json(spots))
 }
 
 /// Creates a spot. Responds with 429 `spot_limit_reached` after 20 spots in 24 hours.
@@ -102,10 +117,7 @@ async fn delete_spot(
     Path(path): Path<SpotPath>,
 ) -> ApiResult<StatusCode> {
     let mut transaction = pool.begin().await?;
-    lock_own_spot(&mut transaction, path.id, session.user_id).await?;
-    sqlx::query!("DELETE FROM spots WHERE id = $1", path.id)
-        .execute(&mut *transaction)
-        .await?;
+    delete_own_spot(&mut transaction, path.id, session.user_id).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -67,11 +67,7 @@ pub async fn lock_spot(
 }
 
 /// Like `lock_spot`, and fails with 403 when `user_id` is not the author.
-pub async fn lock_own_spot(
-    connection: &mut PgConnection,
-    id: Uuid,
-    user_id: Uuid,
-) -> ApiResult<()> {
+async fn lock_own_spot(connection: &mut PgConnection, id: Uuid, user_id: Uuid) -> ApiResult<()> {
     if !lock_spot(connection, id, user_id).await?.is_author {
         return Err(ApiError::NotAuthor);
     }
@@ -124,6 +120,18 @@ pub async fn update_own_spot(
     )
     .execute(connection)
     .await?;
+    Ok(())
+}
+
+pub async fn delete_own_spot(
+    connection: &mut PgConnection,
+    id: Uuid,
+    user_id: Uuid,
+) -> ApiResult<()> {
+    lock_own_spot(connection, id, user_id).await?;
+    sqlx::query!("DELETE FROM spots WHERE id = $1", id)
+        .execute(connection)
+        .await?;
     Ok(())
 }
 

@@ -2,6 +2,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use super::bounding_box::BoundingBox;
 use crate::values::{BoundedInteger, Latitude, Longitude, PublicText, Timestamp};
 
 #[derive(Clone, Copy, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -61,4 +62,24 @@ pub struct SpotRequest {
 #[derive(Deserialize, IntoParams)]
 pub struct SpotPath {
     pub id: Uuid,
+}
+
+/// `upvotes` lists the caller's own spots, then the most up-voted. `distance` is measured from
+/// the centre of the box.
+#[derive(Default, Deserialize, ToSchema)]
+#[serde(rename_all = "lowercase")]
+pub enum SpotSort {
+    #[default]
+    Upvotes,
+    Distance,
+}
+
+#[derive(Deserialize, IntoParams)]
+pub struct SpotQuery {
+    /// `west,south,east,north` in degrees. West greater than east crosses the antimeridian.
+    #[param(value_type = String, example = "98.9,18.7,99.1,18.9")]
+    pub bbox: BoundingBox,
+    pub category: Option<SpotCategory>,
+    #[serde(default)]
+    pub sort: SpotSort,
 }
