@@ -55,16 +55,6 @@ pub async fn write_export(state: &AppState, export_id: Uuid, user_id: Uuid) -> a
     Ok(transaction.commit().await?)
 }
 
-pub async fn mark_export_failed(pool: &PgPool, export_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE exports SET status = 'failed' WHERE id = $1",
-        export_id
-    )
-    .execute(pool)
-    .await?;
-    Ok(())
-}
-
 async fn load_export_file(pool: &PgPool, user_id: Uuid) -> ApiResult<ExportFile> {
     let mut snapshot = begin_snapshot(pool).await?;
     let user = load_user(&mut *snapshot, user_id).await?;

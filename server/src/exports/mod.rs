@@ -1,18 +1,15 @@
 //! Data export. An account has at most one export, which bounds the storage that it uses.
 
 mod file;
+mod queries;
 mod store;
+mod types;
 
 use axum::body::Body;
 use axum::extract::State;
 use axum::http::{StatusCode, header};
 use axum::response::IntoResponse;
-use chrono::{TimeDelta, Utc};
-use serde::{Deserialize, Serialize};
-use sqlx::{PgConnection, PgExecutor};
-use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
-use uuid::Uuid;
 
 use crate::auth::Session;
 use crate::error::{ApiError, ApiResult};
@@ -21,31 +18,12 @@ use crate::jobs::{JobKind, enqueue_job};
 use crate::state::AppState;
 use crate::users::lock_user;
 use file::ExportFile;
+use queries::{find_user_export, insert_export, load_export};
+use types::{Export, ExportPath, ExportStatus};
 
-pub use file::{mark_export_failed, write_export};
+pub use file::write_export;
+pub use queries::{EXPORT_LIFETIME, delete_user_export, mark_export_failed};
 pub use store::ExportStore;
-
-pub const EXPORT_LIFETIME: TimeDelta = TimeDelta::hours(24);
-
-#[derive(PartialEq, Serialize, ToSchema, sqlx::Type)]
-#[serde(rename_all = "lowercase")]
-#[sqlx(type_name = "text", rename_all = "lowercase")]
-enum ExportStatus {
-    Pending,
-    Ready,
-    Failed,
-}
-
-#[derive(Serialize, ToSchema)]
-struct Export {
-    id: Uuid,
-    status: ExportStatus,
-}
-
-#[derive(Deserialize, IntoParams)]
-struct ExportPath {
-    id: Uuid,
-}
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -69,13 +47,7 @@ async fn create_export(
         return Ok((StatusCode::ACCEPTED, Json(export)));
     }
     delete_user_export(&state, &mut transaction, session.user_id).await?;
-    let export = sqlx::query_as!(
-        Export,
-        r#"INSERT INTO exports (user_id) VALUES ($1) RETURNING id, status AS "status: _""#,
-        session.user_id
-    )
-    .fetch_one(&mut *transaction)
-    .await?;
+    let export = insert_export(&mut transaction, session.user_id).await?;
     let job_kind = JobKind::WriteExport {
         export_id: export.id,
     };
@@ -132,45 +104,4 @@ async fn download_export(
         length_header,
         Body::from_stream(file.into_stream()),
     ))
-}
-
-/// Deletes the user's export, if there is one, and its file.
-pub async fn delete_user_export(
-    state: &AppState,
-    connection: &mut PgConnection,
-    user_id: Uuid,
-) -> sqlx::Result<()> {
-    let export_id = sqlx::query_scalar!(
-        "DELETE FROM exports WHERE user_id = $1 RETURNING id",
-        user_id
-    )
-    .fetch_optional(connection)
-    .await?;
-    if let Some(export_id) = export_id
-        && let Ok(store) = state.services.get_export_store()
-    {
-        store.delete_file(export_id).await;
-    }
-    Ok(())
-}
-
-async fn load_export(executor: impl PgExecutor<'_>, id: Uuid, user_id: Uuid) -> ApiResult<Export> {
-    find_user_export(executor, user_id)
-        .await?
-        .filter(|export| export.id == id)
-        .ok_or_else(|| ApiError::NotFound(format!("export {id}")))
-}
-
-async fn find_user_export(
-    executor: impl PgExecutor<'_>,
-    user_id: Uuid,
-) -> sqlx::Result<Option<Export>> {
-    sqlx::query_as!(
-        Export,
-        r#"SELECT id, status AS "status: _" FROM exports WHERE user_id = $1 AND created_at > $2"#,
-        user_id,
-        Utc::now() - EXPORT_LIFETIME,
-    )
-    .fetch_optional(executor)
-    .await
 }

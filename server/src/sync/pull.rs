@@ -7,37 +7,15 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::record::Entity;
+use super::changes::{SyncChanges, VersionRange, load_changes};
 use crate::auth::Session;
 use crate::database::begin_snapshot;
 use crate::error::{ApiError, ApiResult};
-use crate::expenses::{Expense, load_changed_expenses};
 use crate::extract::{Json, Query};
-use crate::itinerary::{ItineraryItem, load_changed_itinerary_items};
-use crate::packing::{PackingItem, load_changed_packing_items};
 use crate::state::AppState;
-use crate::trips::{Trip, load_changed_trips};
 use crate::values::Timestamp;
 
 const MAX_CHANGES_PER_PAGE: i64 = 1000;
-
-/// Selects a user's rows whose `version` is above `after` and at most `through`.
-#[derive(Clone, Copy)]
-pub struct VersionRange {
-    pub owner_id: Uuid,
-    pub after: i64,
-    pub through: i64,
-}
-
-impl VersionRange {
-    pub fn all(owner_id: Uuid) -> Self {
-        Self {
-            owner_id,
-            after: 0,
-            through: i64::MAX,
-        }
-    }
-}
 
 #[derive(Deserialize, IntoParams)]
 struct SyncQuery {
@@ -47,27 +25,6 @@ struct SyncQuery {
     cursor: i64,
     /// The `epoch` of the previous pull. Absent on the first pull.
     epoch: Option<Uuid>,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct Deletion {
-    entity: Entity,
-    id: Uuid,
-    /// Null when `entity` is `trip`.
-    #[schema(required)]
-    trip_id: Option<Uuid>,
-    updated_at: Timestamp,
-}
-
-#[derive(Default, Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct SyncChanges {
-    trips: Vec<Trip>,
-    itinerary_items: Vec<ItineraryItem>,
-    packing_items: Vec<PackingItem>,
-    expenses: Vec<Expense>,
-    deletions: Vec<Deletion>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -165,34 +122,4 @@ async fn limit_to_one_page(
         through: next_page_version.map_or(range.through, |version| version - 1),
         ..range
     })
-}
-
-pub async fn load_changes(
-    connection: &mut PgConnection,
-    range: VersionRange,
-) -> sqlx::Result<SyncChanges> {
-    Ok(SyncChanges {
-        trips: load_changed_trips(connection, range).await?,
-        itinerary_items: load_changed_itinerary_items(connection, range).await?,
-        packing_items: load_changed_packing_items(connection, range).await?,
-        expenses: load_changed_expenses(connection, range).await?,
-        deletions: load_deletions(connection, range).await?,
-    })
-}
-
-async fn load_deletions(
-    connection: &mut PgConnection,
-    range: VersionRange,
-) -> sqlx::Result<Vec<Deletion>> {
-    sqlx::query_as!(
-        Deletion,
-        r#"SELECT entity AS "entity: Entity", id, trip_id, updated_at FROM tombstones
-           WHERE owner_id = $1 AND version > $2 AND version <= $3
-           ORDER BY version"#,
-        range.owner_id,
-        range.after,
-        range.through,
-    )
-    .fetch_all(connection)
-    .await
 }

@@ -1,21 +1,20 @@
 //! Sign-in with a Google ID token.
 
 mod key_cache;
+mod queries;
 mod verifier;
 
 use axum::extract::State;
 use serde::Deserialize;
-use sqlx::PgConnection;
 use utoipa::ToSchema;
-use uuid::Uuid;
 
 use super::session::{AuthResponse, create_session};
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::extract::Json;
 use crate::rate_limit::AuthRateLimit;
 use crate::state::AppState;
 use crate::values::{CurrencyCode, Secret};
-use verifier::VerifiedToken;
+use queries::{find_or_create_user, mark_token_used};
 
 pub use verifier::GoogleVerifier;
 
@@ -49,45 +48,4 @@ pub async fn sign_in_with_google(
     let response = create_session(&mut transaction, &state.token_codec, user_id).await?;
     transaction.commit().await?;
     Ok(Json(response))
-}
-
-async fn mark_token_used(connection: &mut PgConnection, token: &VerifiedToken) -> ApiResult<()> {
-    let result = sqlx::query!(
-        "INSERT INTO used_id_tokens (token_hash, expires_at) VALUES ($1, $2) ON CONFLICT DO NOTHING",
-        token.hash,
-        token.expires_at,
-    )
-    .execute(connection)
-    .await?;
-    if result.rows_affected() == 0 {
-        return Err(ApiError::InvalidIdToken("has already been used"));
-    }
-    Ok(())
-}
-
-/// Never links by email: sign-up does not verify addresses, so the password account with this
-/// email may belong to someone else.
-async fn find_or_create_user(
-    connection: &mut PgConnection,
-    token: &VerifiedToken,
-    default_currency: CurrencyCode,
-) -> ApiResult<Uuid> {
-    sqlx::query!(
-        "INSERT INTO users (google_subject, email, display_name, default_currency)
-         VALUES ($1, $2, $3, $4)
-         ON CONFLICT DO NOTHING",
-        token.subject,
-        token.email.as_str(),
-        token.display_name,
-        default_currency.as_str(),
-    )
-    .execute(&mut *connection)
-    .await?;
-    sqlx::query_scalar!(
-        "SELECT id FROM users WHERE google_subject = $1",
-        token.subject
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or(ApiError::EmailTaken)
 }
