@@ -194,7 +194,7 @@ impl From<sqlx::Error> for ApiError {
 }
 
 fn is_unavailability_error(error: &sqlx::Error) -> bool {
-    /// Connection exception, deadlock, insufficient resources and operator intervention.
+    /// Connection exception, transaction rollback, insufficient resources and operator intervention.
     const SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
     match error {
         sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,

@@ -6,7 +6,7 @@ use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 
 use crate::config::Config;
 
-/// Covers the whole SMTP exchange, so that a server that stops answering cannot hold a job.
+/// Covers the whole SMTP exchange, so that an unresponsive server cannot block a job.
 const SEND_TIMEOUT: Duration = Duration::from_secs(20);
 
 pub struct Mailer {

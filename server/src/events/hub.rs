@@ -13,7 +13,7 @@ use uuid::Uuid;
 
 const CHANNEL_NAME: &str = "user_changed";
 const MAX_BATCH_SIZE: usize = 10_000;
-/// Notifications that are queued during this pause are sent together.
+/// Notifications that are queued during this interval are sent together.
 const BATCH_INTERVAL: Duration = Duration::from_millis(20);
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 

@@ -17,7 +17,7 @@ use crate::state::AppState;
 const MAX_CONCURRENT_JOBS: usize = 4;
 const POLL_INTERVAL: Duration = Duration::from_millis(500);
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(10);
-/// After this many, the jobs of a crashed process are queued again.
+/// After this many missed heartbeats, the jobs of a crashed process are queued again.
 const MAX_MISSED_HEARTBEATS: usize = 6;
 const RESTART_DELAY: Duration = Duration::from_secs(1);
 const FIRST_RETRY_DELAY: Duration = Duration::from_secs(1);

@@ -146,7 +146,7 @@ mod tests {
     }
 
     #[test]
-    fn destination_outweighs_settlement_with_equal_population() {
+    fn destination_has_higher_weight_than_settlement_with_equal_population() {
         let destination = create_row("Pai", PlaceKind::Destination);
         let settlement = create_row("Pai", PlaceKind::Settlement);
         assert!(destination.calculate_weight() > settlement.calculate_weight());

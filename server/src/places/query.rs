@@ -8,7 +8,7 @@ use super::normalize::{normalize_name, split_normalized_words};
 
 /// "United States of America" has four words.
 const MAX_AREA_WORD_COUNT: usize = 4;
-/// A shorter key has too many neighbours, and a longer one too many variants.
+/// The edits of a shorter key match unrelated places, and a longer key has too many edits.
 const CORRECTABLE_KEY_LENGTHS: RangeInclusive<usize> = 4..=24;
 const REINTERPRETATION_PENALTY: f32 = 2.5;
 const TYPO_PENALTY: f32 = 3.5;

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 
 const AMOUNT_DECIMAL_PLACES: u32 = 2;
 const RATE_DECIMAL_PLACES: u32 = 12;
-/// Exclusive upper bound, set by the NUMERIC(12, 2) columns.
+/// Exclusive upper bound, set by the 10 integer digits of the amount and rate columns.
 const DECIMAL_LIMIT: i64 = 10_000_000_000;
 
 /// An ISO 4217 code. It is uppercased.

@@ -15,7 +15,7 @@ use crate::error::{ApiError, ApiResult};
 const MAX_KEY_AGE: Duration = Duration::from_hours(1);
 /// Discovery makes two requests, and both must fit in the app's 10 s timeout.
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(4);
-/// Stops tokens with made-up key ids from causing a request to the issuer each.
+/// Stops tokens with unknown key ids from causing a request to the issuer each.
 const FETCH_QUOTA: Quota = Quota::per_minute(NonZeroU32::new(6).unwrap());
 
 struct CachedKeys {
