@@ -177,20 +177,14 @@ async fn token_with_another_signature_is_rejected(pool: PgPool) {
 #[sqlx::test]
 async fn expired_session_is_rejected(pool: PgPool) {
     let user = create_user(&pool).await;
-    sqlx::query("UPDATE sessions SET expires_at = now()")
-        .execute(&pool)
-        .await
-        .unwrap();
+    execute_sql(&pool, "UPDATE sessions SET expires_at = now()").await;
     assert_error(&user.get("/me").await, 401, "invalid_session");
 }
 
 #[sqlx::test]
 async fn request_extends_the_session_to_180_days(pool: PgPool) {
     let user = create_user(&pool).await;
-    sqlx::query("UPDATE sessions SET expires_at = now() + '1 hour'")
-        .execute(&pool)
-        .await
-        .unwrap();
+    execute_sql(&pool, "UPDATE sessions SET expires_at = now() + '1 hour'").await;
     user.get("/me").expect_success().await;
     let is_extended: bool =
         sqlx::query_scalar("SELECT expires_at > now() + '179 days' FROM sessions")

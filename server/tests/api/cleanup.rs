@@ -29,17 +29,18 @@ async fn create_app_with_rows(pool: &PgPool) -> TestApp {
     app
 }
 
+async fn assert_row_counts(pool: &PgPool, expected_count: i64) {
+    for table_name in EXPIRING_TABLES {
+        let row_count = count_rows(pool, table_name).await;
+        assert_eq!(row_count, expected_count, "table: {table_name}");
+    }
+}
+
 #[sqlx::test]
 async fn cleanup_keeps_current_rows(pool: PgPool) {
     let app = create_app_with_rows(&pool).await;
     delete_expired_data(&app.state).await.unwrap();
-    for table_name in EXPIRING_TABLES {
-        assert_eq!(
-            count_rows(&pool, table_name).await,
-            1,
-            "table: {table_name}"
-        );
-    }
+    assert_row_counts(&pool, 1).await;
 }
 
 #[sqlx::test]
@@ -56,13 +57,7 @@ async fn cleanup_deletes_expired_rows(pool: PgPool) {
 
     delete_expired_data(&app.state).await.unwrap();
 
-    for table_name in EXPIRING_TABLES {
-        assert_eq!(
-            count_rows(&pool, table_name).await,
-            0,
-            "table: {table_name}"
-        );
-    }
+    assert_row_counts(&pool, 0).await;
 }
 
 #[sqlx::test]

@@ -31,7 +31,7 @@ async fn missing_field_is_named_in_the_message(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn array_in_place_of_an_object_returns_422(pool: PgPool) {
+async fn array_instead_of_an_object_returns_422(pool: PgPool) {
     let user = create_user(&pool).await;
     let response = user
         .post("/auth/login")
@@ -51,24 +51,4 @@ async fn body_over_256_kib_returns_413(pool: PgPool) {
     let request = TestApp::new(&pool).server.post("/auth/login");
     let response = request.json(&"x".repeat(256 * 1024)).await;
     assert_error(&response, 413, "body_too_large");
-}
-
-#[sqlx::test]
-async fn health_returns_200_when_database_answers(pool: PgPool) {
-    TestApp::new(&pool)
-        .server
-        .get("/health")
-        .await
-        .assert_status_ok();
-}
-
-#[sqlx::test]
-async fn health_returns_503_when_database_is_unavailable(pool: PgPool) {
-    let app = TestApp::new(&pool);
-    pool.close().await;
-    assert_error(
-        &app.server.get("/health").await,
-        503,
-        "database_unavailable",
-    );
 }

@@ -1,6 +1,6 @@
 use std::io::{BufRead, BufReader, Write};
 use std::net::TcpStream;
-use std::time::Duration;
+use std::time::{Duration, Instant};
 
 use serde_json::json;
 use sqlx::PgPool;
@@ -9,6 +9,8 @@ use tokio::sync::mpsc;
 use crate::support::*;
 
 const EVENT_TIMEOUT: Duration = Duration::from_secs(20);
+/// After this time the server exits successfully even with an open connection.
+const SERVER_SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
 struct EventStream(mpsc::UnboundedReceiver<String>);
 
@@ -45,15 +47,9 @@ impl EventStream {
 /// Returns once the process listens, so that its start-up notification reaches no stream.
 async fn start_listening_server(pool: &PgPool, variables: &[(&str, &str)]) -> ServerProcess {
     let server = ServerProcess::start(pool, variables).await;
-    let query = "SELECT FROM pg_stat_activity
-                 WHERE datname = current_database() AND state = 'idle'
-                   AND query LIKE 'LISTEN%user_changed%'";
-    while sqlx::query(query)
-        .fetch_optional(pool)
-        .await
-        .unwrap()
-        .is_none()
-    {}
+    let listeners = "pg_stat_activity WHERE datname = current_database() AND state = 'idle'
+                     AND query LIKE 'LISTEN%user_changed%'";
+    wait_until(async || count_rows(pool, listeners).await > 0).await;
     server
 }
 
@@ -138,10 +134,12 @@ async fn open_stream_does_not_block_shutdown(pool: PgPool) {
     let server = start_listening_server(&pool, &[]).await;
     let _stream = EventStream::open(&server, &create_user(&pool).await).await;
 
+    let signal_time = Instant::now();
     server.send_sigterm();
 
     let (exit_status, _) = server.wait_for_exit();
     assert!(exit_status.success());
+    assert!(signal_time.elapsed() < SERVER_SHUTDOWN_TIMEOUT);
 }
 
 #[sqlx::test]
@@ -151,7 +149,7 @@ async fn listener_reconnect_sends_an_event(pool: PgPool) {
 
     let query = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
                  WHERE datname = current_database() AND query LIKE 'LISTEN%'";
-    sqlx::query(query).execute(&pool).await.unwrap();
+    execute_sql(&pool, query).await;
 
     assert!(stream.receive_event().await.is_some());
 }

@@ -99,7 +99,9 @@ async fn worker_restarts_after_a_database_error(pool: PgPool) {
         "ALTER FUNCTION apalis.unavailable RENAME TO get_jobs",
     )
     .await;
-    app.create_user().await.create_ready_export().await;
+    let user = app.create_user().await;
+    let path = user.create_export().await;
+    assert_eq!(user.wait_for_export_status(&path).await, "ready");
 }
 
 #[sqlx::test]
@@ -118,7 +120,7 @@ async fn export_fails_when_the_store_cannot_be_written(pool: PgPool) {
     std::fs::write(store.get_export_directory(), "not a directory").unwrap();
     let user = app.create_user().await;
     let path = user.create_export().await;
-    wait_until(async || user.get_json(&path).await["status"] == "failed").await;
+    assert_eq!(user.wait_for_export_status(&path).await, "failed");
 }
 
 #[sqlx::test]

@@ -176,16 +176,20 @@ async fn google_account_has_no_password(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn display_name_is_fitted_to_2_to_30_characters(pool: PgPool) {
+async fn long_name_is_truncated_to_30_code_points(pool: PgPool) {
     let (app, provider) = start_app(&pool).await;
-    for (subject, name, expected) in [
-        ("long", json!("é".repeat(40)), "é".repeat(30)),
-        ("short", json!("X"), "Traveller".to_owned()),
-        ("absent", json!(null), "Traveller".to_owned()),
-    ] {
+    let claims = json!({ "name": "é".repeat(40) });
+    let body: Value = sign_in(&app, provider.create_id_token(claims)).await.json();
+    assert_eq!(body["user"]["displayName"], "é".repeat(30));
+}
+
+#[sqlx::test]
+async fn short_or_absent_name_gets_the_fallback_display_name(pool: PgPool) {
+    let (app, provider) = start_app(&pool).await;
+    for (subject, name) in [("short", json!("X")), ("absent", json!(null))] {
         let claims =
             json!({ "sub": subject, "email": format!("{subject}@example.com"), "name": name });
         let body: Value = sign_in(&app, provider.create_id_token(claims)).await.json();
-        assert_eq!(body["user"]["displayName"], expected);
+        assert_eq!(body["user"]["displayName"], "Traveller");
     }
 }

@@ -29,30 +29,14 @@ async fn list_itinerary_items_returns_every_stored_field(pool: PgPool) {
 async fn list_itinerary_items_sorts_by_date_then_order(pool: PgPool) {
     let user = create_user(&pool).await;
     let trip_id = user.create_trip().await;
-    put_new_item(
-        &user,
-        trip_id,
+    for item in [
         json!({ "title": "D", "date": null, "order": 0 }),
-    )
-    .await;
-    put_new_item(
-        &user,
-        trip_id,
         json!({ "title": "C", "date": "2027-03-02", "order": 2 }),
-    )
-    .await;
-    put_new_item(
-        &user,
-        trip_id,
         json!({ "title": "B", "date": "2027-03-02", "order": 1 }),
-    )
-    .await;
-    put_new_item(
-        &user,
-        trip_id,
         json!({ "title": "A", "date": "2027-03-01", "order": 3 }),
-    )
-    .await;
+    ] {
+        put_new_item(&user, trip_id, item).await;
+    }
     let items = user.get_json(&format!("/trips/{trip_id}/days")).await;
     assert_eq!(get_field_values(&items, "title"), ["A", "B", "C", "D"]);
 }

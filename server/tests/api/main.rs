@@ -10,6 +10,7 @@ mod exports;
 mod features;
 mod google_sign_in;
 mod headers;
+mod health;
 mod itinerary;
 mod migrations;
 mod openapi;

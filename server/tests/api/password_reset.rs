@@ -37,6 +37,11 @@ impl Fixture {
         self.smtp_server.receive_reset_code().await
     }
 
+    async fn reset_password(&self) {
+        let code = self.request_code().await;
+        self.confirm_code(&code).expect_success().await;
+    }
+
     fn confirm_code(&self, code: &str) -> TestRequest {
         let body = json!({ "email": self.user.email, "code": code, "password": NEW_PASSWORD });
         self.app
@@ -64,10 +69,7 @@ async fn code_is_mailed_to_the_accounts_address(pool: PgPool) {
 #[sqlx::test]
 async fn reset_replaces_the_password(pool: PgPool) {
     let fixture = Fixture::start(&pool).await;
-    fixture
-        .confirm_code(&fixture.request_code().await)
-        .expect_success()
-        .await;
+    fixture.reset_password().await;
     let Fixture { app, user, .. } = fixture;
     app.log_in(&user.email, NEW_PASSWORD)
         .await
@@ -80,27 +82,26 @@ async fn reset_replaces_the_password(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn reset_revokes_every_session_but_the_new_one(pool: PgPool) {
+async fn reset_returns_a_valid_session(pool: PgPool) {
     let fixture = Fixture::start(&pool).await;
     let response = fixture.confirm_code(&fixture.request_code().await).await;
-    fixture
-        .app
-        .parse_user(&response)
-        .get("/me")
-        .await
-        .assert_status_ok();
+    let user = fixture.app.parse_user(&response);
+    user.get("/me").await.assert_status_ok();
+}
+
+#[sqlx::test]
+async fn reset_revokes_existing_sessions(pool: PgPool) {
+    let fixture = Fixture::start(&pool).await;
+    fixture.reset_password().await;
     assert_error(&fixture.user.get("/me").await, 401, "invalid_session");
 }
 
 #[sqlx::test]
-async fn reset_lifts_the_failed_login_limit(pool: PgPool) {
+async fn reset_clears_the_failed_login_limit(pool: PgPool) {
     let fixture = Fixture::start(&pool).await;
     let Fixture { app, user, .. } = &fixture;
-    send_concurrently((0..10).map(|_| app.log_in(&user.email, "wrong"))).await;
-    fixture
-        .confirm_code(&fixture.request_code().await)
-        .expect_success()
-        .await;
+    app.reach_failed_login_limit(&user.email).await;
+    fixture.reset_password().await;
     app.log_in(&user.email, NEW_PASSWORD)
         .await
         .assert_status_ok();
@@ -114,10 +115,7 @@ async fn reset_gives_a_google_account_a_password(pool: PgPool) {
         "UPDATE users SET password_hash = NULL, google_subject = 'subject-1'",
     )
     .await;
-    fixture
-        .confirm_code(&fixture.request_code().await)
-        .expect_success()
-        .await;
+    fixture.reset_password().await;
     fixture
         .app
         .log_in(&fixture.user.email, NEW_PASSWORD)
@@ -159,16 +157,20 @@ async fn code_expires_after_15_minutes(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn code_allows_5_attempts(pool: PgPool) {
+async fn code_is_accepted_on_the_5th_attempt(pool: PgPool) {
     let fixture = Fixture::start(&pool).await;
-    for (wrong_attempt_count, expected_status) in [(4, 200), (5, 422)] {
-        let code = fixture.request_code().await;
-        send_concurrently((0..wrong_attempt_count).map(|_| fixture.confirm_code("wrong"))).await;
-        assert_eq!(
-            fixture.confirm_code(&code).await.status_code(),
-            expected_status
-        );
-    }
+    let code = fixture.request_code().await;
+    send_concurrently((0..4).map(|_| fixture.confirm_code("wrong"))).await;
+    fixture.confirm_code(&code).await.assert_status_ok();
+}
+
+#[sqlx::test]
+async fn code_is_rejected_on_the_6th_attempt(pool: PgPool) {
+    let fixture = Fixture::start(&pool).await;
+    let code = fixture.request_code().await;
+    send_concurrently((0..5).map(|_| fixture.confirm_code("wrong"))).await;
+    let response = fixture.confirm_code(&code).await;
+    assert_error(&response, 422, "invalid_reset_code");
 }
 
 #[sqlx::test]
@@ -209,19 +211,18 @@ async fn account_gets_at_most_5_codes_a_day(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn unknown_email_gets_the_same_responses_as_a_known_one(pool: PgPool) {
+async fn request_for_an_unknown_email_returns_202(pool: PgPool) {
+    let Fixture { app, .. } = Fixture::start(&pool).await;
+    let response = app.request_password_reset("unknown@example.com").await;
+    response.assert_status(StatusCode::ACCEPTED);
+}
+
+#[sqlx::test]
+async fn confirmation_for_an_unknown_email_fails_like_a_wrong_code(pool: PgPool) {
     let mut fixture = Fixture::start(&pool).await;
     fixture.user.email = "unknown@example.com".to_owned();
-    let response = fixture
-        .app
-        .request_password_reset(&fixture.user.email)
-        .await;
-    response.assert_status(StatusCode::ACCEPTED);
-    assert_error(
-        &fixture.confirm_code("123456").await,
-        422,
-        "invalid_reset_code",
-    );
+    let response = fixture.confirm_code("123456").await;
+    assert_error(&response, 422, "invalid_reset_code");
 }
 
 #[sqlx::test]

@@ -17,7 +17,7 @@ struct LabelledQuery {
 }
 
 impl LabelledQuery {
-    fn is_hit(&self, place: &Value) -> bool {
+    fn matches_place(&self, place: &Value) -> bool {
         const KM_PER_DEGREE: f64 = 111.2;
         let north = place["lat"].as_f64().unwrap() - self.expected_lat;
         let east = (place["lon"].as_f64().unwrap() - self.expected_lon)
@@ -38,13 +38,6 @@ async fn search_places(user: &TestUser, query: &str) -> Vec<Value> {
         .expect_success()
         .await
         .json()
-}
-
-async fn count_places(pool: &PgPool) -> i64 {
-    sqlx::query_scalar("SELECT count(*) FROM places")
-        .fetch_one(pool)
-        .await
-        .unwrap()
 }
 
 #[sqlx::test]
@@ -103,12 +96,15 @@ async fn search_ignores_an_extra_generic_word(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn search_ignores_unknown_trailing_words_only_after_a_whole_name(pool: PgPool) {
+async fn search_ignores_unknown_words_after_a_whole_name(pool: PgPool) {
     let user = create_user_with_places(&pool).await;
-    assert_eq!(
-        search_places(&user, "Bali secret beach").await[0]["name"],
-        "Bali"
-    );
+    let places = search_places(&user, "Bali secret beach").await;
+    assert_eq!(places[0]["name"], "Bali");
+}
+
+#[sqlx::test]
+async fn search_finds_nothing_for_unknown_words_after_a_prefix(pool: PgPool) {
+    let user = create_user_with_places(&pool).await;
     assert!(search_places(&user, "Bal secret beach").await.is_empty());
 }
 
@@ -139,9 +135,9 @@ async fn search_rejects_a_query_over_120_code_points(pool: PgPool) {
 #[sqlx::test]
 async fn load_gazetteer_skips_a_version_that_is_already_loaded(pool: PgPool) {
     load_small_gazetteer(&pool).await;
-    let place_count = count_places(&pool).await;
+    let place_count = count_rows(&pool, "places").await;
     load_gazetteer(&pool, std::io::empty()).await.unwrap();
-    assert_eq!(count_places(&pool).await, place_count);
+    assert_eq!(count_rows(&pool, "places").await, place_count);
 }
 
 #[sqlx::test]
@@ -152,7 +148,7 @@ async fn load_gazetteer_stores_nothing_when_a_later_batch_fails(pool: PgPool) {
     tsv.push_str("malformed row\n");
 
     assert!(load_gazetteer(&pool, tsv.as_bytes()).await.is_err());
-    assert_eq!(count_places(&pool).await, 0);
+    assert_eq!(count_rows(&pool, "places").await, 0);
 }
 
 #[sqlx::test]
@@ -170,12 +166,14 @@ async fn search_over_the_bundled_gazetteer_meets_the_accuracy_target(pool: PgPoo
         .map(Result::unwrap)
     {
         let places = search_places(&user, &labelled.query).await;
-        let hit_index = places.iter().position(|place| labelled.is_hit(place));
-        top_1_count += usize::from(hit_index == Some(0));
-        top_5_count += usize::from(hit_index.is_some_and(|index| index < 5));
-        if hit_index != Some(0) {
+        let match_index = places
+            .iter()
+            .position(|place| labelled.matches_place(place));
+        top_1_count += usize::from(match_index == Some(0));
+        top_5_count += usize::from(match_index.is_some_and(|index| index < 5));
+        if match_index != Some(0) {
             println!(
-                "query {:?} has its hit at index {hit_index:?}",
+                "query {:?} has its expected place at index {match_index:?}",
                 labelled.query
             );
         }

@@ -31,6 +31,19 @@ fn start_sign_up_request(address: &str, body: &str) -> TcpStream {
     stream
 }
 
+/// Returns the log of a request whose query, token and password each contain "private".
+async fn capture_sign_up_log(pool: &PgPool) -> String {
+    let server = ServerProcess::start(pool, &[]).await;
+    let body = create_sign_up_body(json!({ "password": "private-password" })).to_string();
+    let mut stream = start_sign_up_request(&server.address, &body);
+    stream.write_all(body.as_bytes()).unwrap();
+    read_response(stream);
+
+    server.send_sigterm();
+    let (_, log) = server.wait_for_exit();
+    log
+}
+
 #[sqlx::test]
 async fn missing_setting_stops_the_server_with_its_name(pool: PgPool) {
     let variable = "JWT_SECRET";
@@ -80,15 +93,13 @@ async fn sigterm_lets_a_request_in_flight_complete(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn request_log_has_the_route_and_no_private_values(pool: PgPool) {
-    let server = ServerProcess::start(&pool, &[]).await;
-    let body = create_sign_up_body(json!({ "password": "private-password" })).to_string();
-    let mut stream = start_sign_up_request(&server.address, &body);
-    stream.write_all(body.as_bytes()).unwrap();
-    read_response(stream);
-
-    server.send_sigterm();
-    let (_, log) = server.wait_for_exit();
+async fn request_log_has_the_route(pool: PgPool) {
+    let log = capture_sign_up_log(&pool).await;
     assert!(log.contains("/auth/signup"), "log: {log}");
+}
+
+#[sqlx::test]
+async fn request_log_has_no_query_header_or_body_values(pool: PgPool) {
+    let log = capture_sign_up_log(&pool).await;
     assert!(!log.contains("private"), "log: {log}");
 }

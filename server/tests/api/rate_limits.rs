@@ -1,10 +1,18 @@
 use axum::http::header;
-use axum_test::TestRequest;
+use axum_test::{TestRequest, TestResponse};
 use sqlx::PgPool;
 
 use crate::support::*;
 
 const ONE_PER_MINUTE: &str = "--auth-rate-limit-per-minute=1";
+const ORIGIN: &str = "http://localhost:8082";
+
+async fn exceed_limit_from_browser(pool: &PgPool) -> TestResponse {
+    let app = TestApp::with_arguments(pool, &[ONE_PER_MINUTE, "--cors-allowed-origins", ORIGIN]);
+    app.server.post("/auth/login").await;
+    let request = app.server.post("/auth/login");
+    request.add_header(header::ORIGIN, ORIGIN).await
+}
 
 fn post_login_from(app: &TestApp, forwarded_for: &str) -> TestRequest {
     app.server
@@ -32,20 +40,21 @@ async fn routes_that_take_credentials_share_one_limit(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn limited_response_has_retry_after_the_marker_and_cors_headers(pool: PgPool) {
-    let origin = "http://localhost:8082";
-    let app = TestApp::with_arguments(&pool, &[ONE_PER_MINUTE, "--cors-allowed-origins", origin]);
-    app.server.post("/auth/login").await;
-
-    let response = app
-        .server
-        .post("/auth/login")
-        .add_header(header::ORIGIN, origin)
-        .await;
-
+async fn limited_response_has_retry_after(pool: PgPool) {
+    let response = exceed_limit_from_browser(&pool).await;
     assert!((1..=60).contains(&get_retry_after_seconds(&response)));
+}
+
+#[sqlx::test]
+async fn limited_response_has_the_marker_header(pool: PgPool) {
+    let response = exceed_limit_from_browser(&pool).await;
     response.assert_header("daypack-api", "1");
-    response.assert_header(header::ACCESS_CONTROL_ALLOW_ORIGIN, origin);
+}
+
+#[sqlx::test]
+async fn limited_response_has_cors_headers(pool: PgPool) {
+    let response = exceed_limit_from_browser(&pool).await;
+    response.assert_header(header::ACCESS_CONTROL_ALLOW_ORIGIN, ORIGIN);
     response.assert_header(
         header::ACCESS_CONTROL_EXPOSE_HEADERS,
         "daypack-api,retry-after",
@@ -90,33 +99,43 @@ async fn addresses_of_one_ipv6_network_share_a_limit(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn api_limit_applies_to_each_user_separately(pool: PgPool) {
+async fn api_limit_covers_every_route_of_a_user(pool: PgPool) {
     let app = TestApp::with_arguments(&pool, &["--api-rate-limit-per-minute=1"]);
-    let users = app.create_users(2).await;
-    users[0].get("/me").await.assert_status_ok();
-    assert_error(&users[0].get("/trips").await, 429, "rate_limited");
-    users[1].get("/me").await.assert_status_ok();
+    let user = app.create_user().await;
+    user.get("/me").await.assert_status_ok();
+    assert_error(&user.get("/trips").await, 429, "rate_limited");
 }
 
 #[sqlx::test]
-async fn ten_failed_logins_block_only_that_email(pool: PgPool) {
+async fn api_limit_applies_to_each_user_separately(pool: PgPool) {
+    let app = TestApp::with_arguments(&pool, &["--api-rate-limit-per-minute=1"]);
+    for user in app.create_users(2).await {
+        user.get("/me").await.assert_status_ok();
+    }
+}
+
+#[sqlx::test]
+async fn ten_failed_logins_block_the_correct_password(pool: PgPool) {
+    let app = TestApp::new(&pool);
+    let user = app.create_user().await;
+    app.reach_failed_login_limit(&user.email).await;
+    let response = app.log_in(&user.email, PASSWORD).await;
+    assert_error(&response, 429, "rate_limited");
+}
+
+#[sqlx::test]
+async fn failed_logins_do_not_block_another_email(pool: PgPool) {
     let app = TestApp::new(&pool);
     let users = app.create_users(2).await;
-    send_concurrently((0..10).map(|_| app.log_in(&users[0].email, "wrong"))).await;
-    assert_error(
-        &app.log_in(&users[0].email, PASSWORD).await,
-        429,
-        "rate_limited",
-    );
-    app.log_in(&users[1].email, PASSWORD)
-        .await
-        .assert_status_ok();
+    app.reach_failed_login_limit(&users[0].email).await;
+    let response = app.log_in(&users[1].email, PASSWORD).await;
+    response.assert_status_ok();
 }
 
 #[sqlx::test]
 async fn failed_login_limit_also_applies_to_an_unknown_email(pool: PgPool) {
     let app = TestApp::new(&pool);
-    send_concurrently((0..10).map(|_| app.log_in("unknown@example.com", "wrong"))).await;
+    app.reach_failed_login_limit("unknown@example.com").await;
     assert_error(
         &app.log_in("unknown@example.com", "wrong").await,
         429,
@@ -128,7 +147,7 @@ async fn failed_login_limit_also_applies_to_an_unknown_email(pool: PgPool) {
 async fn failed_logins_stop_counting_after_15_minutes(pool: PgPool) {
     let app = TestApp::new(&pool);
     let user = app.create_user().await;
-    send_concurrently((0..10).map(|_| app.log_in(&user.email, "wrong"))).await;
+    app.reach_failed_login_limit(&user.email).await;
     execute_sql(
         &pool,
         "UPDATE failed_logins SET created_at = now() - interval '15 minutes'",

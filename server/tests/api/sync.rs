@@ -132,10 +132,7 @@ async fn pulls_during_concurrent_writes_skip_no_record(pool: PgPool) {
 async fn pull_returns_409_when_epoch_was_replaced(pool: PgPool) {
     let user = create_user(&pool).await;
     let page = user.get_json("/sync").await;
-    sqlx::query("UPDATE sync_epoch SET epoch = gen_random_uuid()")
-        .execute(&pool)
-        .await
-        .unwrap();
+    execute_sql(&pool, "UPDATE sync_epoch SET epoch = gen_random_uuid()").await;
     assert_error(
         &user.get(&get_next_page_path(&page)).await,
         409,

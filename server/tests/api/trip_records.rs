@@ -39,16 +39,16 @@ const RESOURCES: &[Resource] = &[
     },
 ];
 
-/// The address of a record that has not been written yet.
+/// Builds the requests for one record id.
 #[derive(Clone, Copy)]
-struct Record<'a> {
+struct RecordClient<'a> {
     user: &'a TestUser,
     resource: &'a Resource,
     trip_id: Uuid,
     id: Uuid,
 }
 
-impl Record<'_> {
+impl RecordClient<'_> {
     fn put(self, updated_at: &str) -> TestRequest {
         let body = (self.resource.create_body)(json!({ "updatedAt": updated_at }));
         self.user.put(&self.get_path(), body)
@@ -71,6 +71,19 @@ impl Record<'_> {
         get_field_values(&self.get_list().await.json(), "updatedAt")
     }
 
+    fn with_new_id(self) -> Self {
+        Self {
+            id: Uuid::new_v4(),
+            ..self
+        }
+    }
+
+    async fn fill_trip_to_limit(self, pool: &PgPool) {
+        self.put(UPDATED_AT).expect_success().await;
+        let copy_count = self.resource.max_count - 1;
+        duplicate_row(pool, self.resource.table_name, self.id, copy_count).await;
+    }
+
     fn get_path(self) -> String {
         format!(
             "/trips/{}/{}/{}",
@@ -79,9 +92,9 @@ impl Record<'_> {
     }
 }
 
-async fn create_record_addresses(user: &TestUser) -> impl Iterator<Item = Record<'_>> {
+async fn create_record_clients(user: &TestUser) -> impl Iterator<Item = RecordClient<'_>> {
     let trip_id = user.create_trip().await;
-    RESOURCES.iter().map(move |resource| Record {
+    RESOURCES.iter().map(move |resource| RecordClient {
         user,
         resource,
         trip_id,
@@ -92,7 +105,7 @@ async fn create_record_addresses(user: &TestUser) -> impl Iterator<Item = Record
 #[sqlx::test]
 async fn later_upsert_replaces_the_record(pool: PgPool) {
     let user = create_user(&pool).await;
-    for record in create_record_addresses(&user).await {
+    for record in create_record_clients(&user).await {
         record.put(UPDATED_AT).expect_success().await;
         record.put(LATER).expect_success().await;
         assert_eq!(record.list_timestamps().await, [LATER]);
@@ -102,7 +115,7 @@ async fn later_upsert_replaces_the_record(pool: PgPool) {
 #[sqlx::test]
 async fn upsert_returns_409_when_updated_at_is_not_later(pool: PgPool) {
     let user = create_user(&pool).await;
-    for record in create_record_addresses(&user).await {
+    for record in create_record_clients(&user).await {
         record.put(UPDATED_AT).expect_success().await;
         assert_error(&record.put(UPDATED_AT).await, 409, "stale_write");
         assert_error(&record.put(EARLIER).await, 409, "stale_write");
@@ -112,7 +125,7 @@ async fn upsert_returns_409_when_updated_at_is_not_later(pool: PgPool) {
 #[sqlx::test]
 async fn later_delete_removes_the_record(pool: PgPool) {
     let user = create_user(&pool).await;
-    for record in create_record_addresses(&user).await {
+    for record in create_record_clients(&user).await {
         record.put(UPDATED_AT).expect_success().await;
         record.delete(LATER).await.assert_status_no_content();
         assert!(record.list_timestamps().await.is_empty());
@@ -122,7 +135,7 @@ async fn later_delete_removes_the_record(pool: PgPool) {
 #[sqlx::test]
 async fn older_delete_returns_409(pool: PgPool) {
     let user = create_user(&pool).await;
-    for record in create_record_addresses(&user).await {
+    for record in create_record_clients(&user).await {
         record.put(UPDATED_AT).expect_success().await;
         assert_error(&record.delete(EARLIER).await, 409, "stale_write");
     }
@@ -131,7 +144,7 @@ async fn older_delete_returns_409(pool: PgPool) {
 #[sqlx::test]
 async fn tombstone_of_unknown_id_rejects_an_older_upsert(pool: PgPool) {
     let user = create_user(&pool).await;
-    for record in create_record_addresses(&user).await {
+    for record in create_record_clients(&user).await {
         record.delete(LATER).expect_success().await;
         assert_error(&record.put(UPDATED_AT).await, 409, "stale_write");
     }
@@ -140,7 +153,7 @@ async fn tombstone_of_unknown_id_rejects_an_older_upsert(pool: PgPool) {
 #[sqlx::test]
 async fn later_upsert_replaces_the_tombstone(pool: PgPool) {
     let user = create_user(&pool).await;
-    for record in create_record_addresses(&user).await {
+    for record in create_record_clients(&user).await {
         record.delete(UPDATED_AT).expect_success().await;
         record.put(LATER).expect_success().await;
         assert_eq!(user.get_json("/sync").await["deletions"], json!([]));
@@ -151,8 +164,8 @@ async fn later_upsert_replaces_the_tombstone(pool: PgPool) {
 async fn every_route_returns_404_for_the_trip_of_another_user(pool: PgPool) {
     let owner = create_user(&pool).await;
     let other_user = create_user(&pool).await;
-    for record in create_record_addresses(&owner).await {
-        let record = Record {
+    for record in create_record_clients(&owner).await {
+        let record = RecordClient {
             user: &other_user,
             ..record
         };
@@ -166,10 +179,10 @@ async fn every_route_returns_404_for_the_trip_of_another_user(pool: PgPool) {
 async fn write_returns_404_when_the_id_belongs_to_another_trip(pool: PgPool) {
     let owner = create_user(&pool).await;
     let other_user = create_user(&pool).await;
-    for record in create_record_addresses(&owner).await {
+    for record in create_record_clients(&owner).await {
         record.put(UPDATED_AT).expect_success().await;
         for user in [&owner, &other_user] {
-            let record = Record {
+            let record = RecordClient {
                 user,
                 trip_id: user.create_trip().await,
                 ..record
@@ -183,7 +196,7 @@ async fn write_returns_404_when_the_id_belongs_to_another_trip(pool: PgPool) {
 #[sqlx::test]
 async fn upsert_returns_404_after_the_trip_is_deleted(pool: PgPool) {
     let user = create_user(&pool).await;
-    for record in create_record_addresses(&user).await {
+    for record in create_record_clients(&user).await {
         user.delete(&format!("/trips/{}", record.trip_id))
             .expect_success()
             .await;
@@ -192,23 +205,20 @@ async fn upsert_returns_404_after_the_trip_is_deleted(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn count_limit_rejects_only_new_records(pool: PgPool) {
+async fn count_limit_rejects_a_new_record(pool: PgPool) {
     let user = create_user(&pool).await;
-    for record in create_record_addresses(&user).await {
-        record.put(UPDATED_AT).expect_success().await;
-        duplicate_row(
-            &pool,
-            record.resource.table_name,
-            record.id,
-            record.resource.max_count - 1,
-        )
-        .await;
+    for record in create_record_clients(&user).await {
+        record.fill_trip_to_limit(&pool).await;
+        let response = record.with_new_id().put(UPDATED_AT).await;
+        assert_error(&response, 422, "limit_exceeded");
+    }
+}
 
-        let new_record = Record {
-            id: Uuid::new_v4(),
-            ..record
-        };
-        assert_error(&new_record.put(UPDATED_AT).await, 422, "limit_exceeded");
+#[sqlx::test]
+async fn count_limit_allows_an_update(pool: PgPool) {
+    let user = create_user(&pool).await;
+    for record in create_record_clients(&user).await {
+        record.fill_trip_to_limit(&pool).await;
         record.put(LATER).await.assert_status_ok();
     }
 }

@@ -17,13 +17,10 @@ async fn wait_for_blocked_queries(pool: &PgPool, expected_count: i64) {
 }
 
 /// Searches every row of every table, including the job queue's, for the user's id and email.
-async fn find_tables_that_mention(pool: &PgPool, user: &TestUser) -> Vec<String> {
+async fn find_tables_with_user(pool: &PgPool, user: &TestUser) -> Vec<String> {
     let mut transaction = pool.begin().await.unwrap();
     // Makes the JSON in a job's bytea payload searchable.
-    sqlx::query("SET LOCAL bytea_output = 'escape'")
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
+    execute_sql(&mut *transaction, "SET LOCAL bytea_output = 'escape'").await;
     let table_names: Vec<String> =
         sqlx::query_scalar("SELECT relid::regclass::text FROM pg_stat_user_tables")
             .fetch_all(&mut *transaction)
@@ -75,7 +72,7 @@ async fn spot_shows_the_authors_current_display_name(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn deleted_user_appears_in_no_table_or_file(pool: PgPool) {
+async fn deleted_user_appears_in_no_table(pool: PgPool) {
     let store = TestObjectStore::new();
     let smtp_server = MockSmtpServer::start().await;
     let arguments = [
@@ -93,7 +90,7 @@ async fn deleted_user_appears_in_no_table_or_file(pool: PgPool) {
         .await;
     app.log_in(&user.email, "wrong").await;
     assert!(
-        find_tables_that_mention(&pool, &user)
+        find_tables_with_user(&pool, &user)
             .await
             .contains(&"apalis.jobs".to_owned())
     );
@@ -101,24 +98,45 @@ async fn deleted_user_appears_in_no_table_or_file(pool: PgPool) {
     user.delete("/me").expect_success().await;
 
     assert_eq!(
-        find_tables_that_mention(&pool, &user).await,
+        find_tables_with_user(&pool, &user).await,
         Vec::<String>::new()
     );
+}
+
+#[sqlx::test]
+async fn deleted_user_has_no_failed_logins(pool: PgPool) {
+    let app = TestApp::with_background_jobs(&pool, &[]).await;
+    let user = app.create_user().await;
+    app.log_in(&user.email, "wrong").await;
+    user.delete("/me").expect_success().await;
     assert_eq!(count_rows(&pool, "failed_logins").await, 0);
+}
+
+#[sqlx::test]
+async fn deleted_user_has_no_export_file(pool: PgPool) {
+    let store = TestObjectStore::new();
+    let app = TestApp::with_background_jobs(&pool, &[&store.get_argument()]).await;
+    let user = app.create_user().await;
+    user.create_ready_export().await;
+    user.delete("/me").expect_success().await;
     assert!(store.list_files().is_empty());
 }
 
 #[sqlx::test]
-async fn deleted_user_has_no_session_and_cannot_log_in(pool: PgPool) {
+async fn deleted_user_has_no_session(pool: PgPool) {
     let app = TestApp::with_background_jobs(&pool, &[]).await;
     let user = app.create_user().await;
     user.delete("/me").expect_success().await;
     assert_error(&user.get("/me").await, 401, "invalid_session");
-    assert_error(
-        &app.log_in(&user.email, PASSWORD).await,
-        401,
-        "invalid_credentials",
-    );
+}
+
+#[sqlx::test]
+async fn deleted_user_cannot_log_in(pool: PgPool) {
+    let app = TestApp::with_background_jobs(&pool, &[]).await;
+    let user = app.create_user().await;
+    user.delete("/me").expect_success().await;
+    let response = app.log_in(&user.email, PASSWORD).await;
+    assert_error(&response, 401, "invalid_credentials");
 }
 
 #[sqlx::test]
@@ -132,7 +150,7 @@ async fn deleted_users_spot_remains_by_former_traveller(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn concurrent_deletions_withdraw_each_users_upvotes(pool: PgPool) {
+async fn concurrent_deletions_remove_each_users_upvotes(pool: PgPool) {
     let app = TestApp::with_background_jobs(&pool, &[]).await;
     let author = app.create_user().await;
     let mut paths = [
@@ -154,25 +172,28 @@ async fn concurrent_deletions_withdraw_each_users_upvotes(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn deleting_a_reporter_lowers_the_report_count_and_leaves_the_spot_hidden(pool: PgPool) {
+async fn deleting_a_reporter_decrements_the_report_count(pool: PgPool) {
     let app = TestApp::with_background_jobs(&pool, &[]).await;
     let path = app.create_user().await.create_spot(json!({})).await;
     let reporters = app.hide_spot(&path).await;
     reporters[0].delete("/me").expect_success().await;
-    assert_eq!(
-        count_rows(&pool, "spots WHERE report_count = 2 AND status = 'hidden'").await,
-        1
-    );
+    assert_eq!(count_rows(&pool, "spots WHERE report_count = 2").await, 1);
+}
+
+#[sqlx::test]
+async fn deleting_a_reporter_leaves_the_spot_hidden(pool: PgPool) {
+    let app = TestApp::with_background_jobs(&pool, &[]).await;
+    let path = app.create_user().await.create_spot(json!({})).await;
+    let reporters = app.hide_spot(&path).await;
+    reporters[0].delete("/me").expect_success().await;
+    assert_eq!(count_rows(&pool, "spots WHERE status = 'hidden'").await, 1);
 }
 
 #[sqlx::test]
 async fn write_that_overlaps_the_deletion_of_its_account_returns_401(pool: PgPool) {
     let user = create_user(&pool).await;
     let mut deletion = pool.begin().await.unwrap();
-    sqlx::query("DELETE FROM users")
-        .execute(&mut *deletion)
-        .await
-        .unwrap();
+    execute_sql(&mut *deletion, "DELETE FROM users").await;
     let commit_deletion = async {
         wait_for_blocked_queries(&pool, 1).await;
         deletion.commit().await.unwrap();

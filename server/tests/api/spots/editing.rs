@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use crate::support::*;
 
-async fn create_20_spots(user: &TestUser) -> Vec<String> {
+async fn create_spots_to_daily_limit(user: &TestUser) -> Vec<String> {
     let mut paths = Vec::new();
     for _ in 0..20 {
         paths.push(user.create_spot(json!({})).await);
@@ -28,12 +28,20 @@ async fn create_spot_returns_every_field(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn another_user_reads_a_spot_without_the_authors_id(pool: PgPool) {
+async fn is_author_is_false_for_another_user(pool: PgPool) {
     let author = create_user(&pool).await;
     let path = author.create_spot(json!({})).await;
     let spot = create_user(&pool).await.get_json(&path).await;
     assert_eq!(spot["isAuthor"], false);
+}
+
+#[sqlx::test]
+async fn spot_does_not_identify_the_authors_account(pool: PgPool) {
+    let author = create_user(&pool).await;
+    let path = author.create_spot(json!({})).await;
+    let spot = create_user(&pool).await.get_json(&path).await;
     assert!(!spot.to_string().contains(&author.id.to_string()));
+    assert!(!spot.to_string().contains(&author.email));
 }
 
 #[sqlx::test]
@@ -131,15 +139,15 @@ async fn daily_limit_holds_under_concurrent_requests(pool: PgPool) {
 #[sqlx::test]
 async fn daily_limit_counts_deleted_spots(pool: PgPool) {
     let user = create_user(&pool).await;
-    let paths = create_20_spots(&user).await;
+    let paths = create_spots_to_daily_limit(&user).await;
     user.delete(&paths[0]).expect_success().await;
     assert_error(&user.post_spot(json!({})).await, 429, "spot_limit_reached");
 }
 
 #[sqlx::test]
-async fn daily_limit_says_when_the_oldest_spot_stops_counting(pool: PgPool) {
+async fn daily_limit_sets_retry_after_from_the_oldest_spot(pool: PgPool) {
     let user = create_user(&pool).await;
-    create_20_spots(&user).await;
+    create_spots_to_daily_limit(&user).await;
     execute_sql(
         &pool,
         "UPDATE spot_creations SET created_at = now() - interval '23 hours'",
@@ -152,7 +160,7 @@ async fn daily_limit_says_when_the_oldest_spot_stops_counting(pool: PgPool) {
 #[sqlx::test]
 async fn daily_limit_ignores_spots_older_than_24_hours(pool: PgPool) {
     let user = create_user(&pool).await;
-    create_20_spots(&user).await;
+    create_spots_to_daily_limit(&user).await;
     execute_sql(
         &pool,
         "UPDATE spot_creations SET created_at = now() - interval '24 hours'",
@@ -166,7 +174,7 @@ async fn daily_limit_ignores_spots_older_than_24_hours(pool: PgPool) {
 #[sqlx::test]
 async fn daily_limit_allows_a_retry_of_the_20th_spot(pool: PgPool) {
     let user = create_user(&pool).await;
-    let paths = create_20_spots(&user).await;
+    let paths = create_spots_to_daily_limit(&user).await;
     let id = paths[19].trim_start_matches("/spots/");
     user.post_spot(json!({ "id": id })).await.assert_status_ok();
 }

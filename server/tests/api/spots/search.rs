@@ -29,7 +29,7 @@ async fn replace_spots_with_series(pool: &PgPool, spot_count: i32, center_lon: i
     query.execute(pool).await.unwrap();
 }
 
-fn get_top_300(spot_count: i32) -> Vec<i32> {
+fn list_highest_upvote_counts(spot_count: i32) -> Vec<i32> {
     (1..=spot_count).rev().take(300).collect()
 }
 
@@ -58,7 +58,7 @@ async fn list_spots_returns_the_300_most_upvoted_across_the_antimeridian(pool: P
     for spot_count in SPARSE_AND_DENSE_COUNTS {
         replace_spots_with_series(&pool, spot_count, 180).await;
         let upvotes = list_field(&user, "bbox=179,-1,-179,1", "upvotes").await;
-        assert_eq!(upvotes, get_top_300(spot_count));
+        assert_eq!(upvotes, list_highest_upvote_counts(spot_count));
     }
 }
 
@@ -103,7 +103,7 @@ async fn list_spots_puts_the_callers_own_spot_first_even_when_hidden(pool: PgPoo
         .await;
         let upvotes = list_field(&user, "bbox=-1,-1,1,1", "upvotes").await;
         assert_eq!(upvotes[0], 0);
-        assert_eq!(upvotes[1..], get_top_300(spot_count)[..299]);
+        assert_eq!(upvotes[1..], list_highest_upvote_counts(spot_count)[..299]);
     }
 }
 

@@ -50,6 +50,10 @@ impl TestApp {
             .json(&json!({ "email": email, "password": password }))
     }
 
+    pub async fn reach_failed_login_limit(&self, email: &str) {
+        send_concurrently((0..10).map(|_| self.log_in(email, "wrong"))).await;
+    }
+
     pub fn request_password_reset(&self, email: &str) -> TestRequest {
         self.server
             .post("/auth/password-reset")

@@ -79,7 +79,8 @@ pub async fn wait_until(condition: impl AsyncFn() -> bool) {
             tokio::time::sleep(POLL_INTERVAL).await;
         }
     };
-    tokio::time::timeout(WAIT_TIMEOUT, polling).await.unwrap();
+    let result = tokio::time::timeout(WAIT_TIMEOUT, polling).await;
+    assert!(result.is_ok(), "condition is false after {WAIT_TIMEOUT:?}");
 }
 
 /// Returns `field` of each object in the JSON array `records`.

@@ -77,7 +77,14 @@ impl TestUser {
 
     pub async fn create_ready_export(&self) -> String {
         let path = self.create_export().await;
-        wait_until(async || self.get_json(&path).await["status"] == "ready").await;
+        assert_eq!(self.wait_for_export_status(&path).await, "ready");
         path
+    }
+
+    /// Returns the export's status once it is no longer pending.
+    pub async fn wait_for_export_status(&self, export_path: &str) -> Value {
+        let get_status = async || self.get_json(export_path).await["status"].take();
+        wait_until(async || get_status().await != "pending").await;
+        get_status().await
     }
 }
