@@ -27,6 +27,24 @@ async fn sign_up_returns_normalized_user(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn sign_up_defaults_the_currency_to_eur(pool: PgPool) {
+    let response = sign_up(&TestApp::new(&pool), json!({})).await;
+    response.assert_json_contains(&json!({ "user": { "defaultCurrency": "EUR" } }));
+}
+
+#[sqlx::test]
+async fn sign_up_accepts_passwords_of_8_and_128_code_points(pool: PgPool) {
+    let app = TestApp::new(&pool);
+    for length in [8, 128] {
+        let email = format!("{length}@example.com");
+        let input = json!({ "email": email, "password": "🎒".repeat(length) });
+        sign_up(&app, input)
+            .await
+            .assert_status(StatusCode::CREATED);
+    }
+}
+
+#[sqlx::test]
 async fn sign_up_returns_409_when_email_differs_only_in_case(pool: PgPool) {
     let app = TestApp::new(&pool);
     let user = app.create_user().await;

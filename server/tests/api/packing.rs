@@ -36,3 +36,16 @@ async fn upsert_packing_item_names_the_invalid_field(pool: PgPool) {
         assert_invalid_field(&user.put(&path, body).await, field);
     }
 }
+
+#[sqlx::test]
+async fn list_packing_items_sorts_by_order(pool: PgPool) {
+    let user = create_user(&pool).await;
+    let list_path = format!("/trips/{}/packing", user.create_trip().await);
+    for order in [2, 3, 1] {
+        let path = format!("{list_path}/{}", Uuid::new_v4());
+        let body = create_packing_item_body(json!({ "order": order }));
+        user.put(&path, body).expect_success().await;
+    }
+    let items = user.get_json(&list_path).await;
+    assert_eq!(get_field_values(&items, "order"), [1, 2, 3]);
+}

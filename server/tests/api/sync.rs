@@ -1,3 +1,4 @@
+use chrono::{DateTime, Utc};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
@@ -51,6 +52,31 @@ async fn pull_omits_records_of_other_users(pool: PgPool) {
 
     assert_eq!(get_field_values(&page["trips"], "id"), trip_ids);
     assert_eq!(page["itineraryItems"], json!([]));
+}
+
+#[sqlx::test]
+async fn pull_returns_a_deletion_without_the_records_content(pool: PgPool) {
+    let user = create_user(&pool).await;
+    let trip_id = user.create_trip().await;
+    let item_id = create_item(&user, trip_id).await;
+    let path = format!("/trips/{trip_id}/days/items/{item_id}?updatedAt={LATER}");
+    user.delete(&path).expect_success().await;
+
+    let page = user.get_json("/sync").await;
+
+    let expected =
+        json!({ "entity": "itineraryItem", "id": item_id, "tripId": trip_id, "updatedAt": LATER });
+    assert_eq!(page["deletions"], json!([expected]));
+}
+
+#[sqlx::test]
+async fn pull_returns_the_servers_time(pool: PgPool) {
+    let user = create_user(&pool).await;
+    let start_ms = Utc::now().timestamp_millis();
+    let page = user.get_json("/sync").await;
+    let end_ms = Utc::now().timestamp_millis();
+    let server_time: DateTime<Utc> = page["serverTime"].as_str().unwrap().parse().unwrap();
+    assert!((start_ms..=end_ms).contains(&server_time.timestamp_millis()));
 }
 
 #[sqlx::test]

@@ -142,6 +142,15 @@ async fn older_delete_returns_409(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn delete_without_updated_at_returns_400(pool: PgPool) {
+    let user = create_user(&pool).await;
+    for record in create_record_clients(&user).await {
+        let response = user.delete(&record.get_path()).await;
+        assert_error(&response, 400, "malformed_request");
+    }
+}
+
+#[sqlx::test]
 async fn tombstone_of_unknown_id_rejects_an_older_upsert(pool: PgPool) {
     let user = create_user(&pool).await;
     for record in create_record_clients(&user).await {
@@ -165,6 +174,7 @@ async fn every_route_returns_404_for_the_trip_of_another_user(pool: PgPool) {
     let owner = create_user(&pool).await;
     let other_user = create_user(&pool).await;
     for record in create_record_clients(&owner).await {
+        record.put(UPDATED_AT).expect_success().await;
         let record = RecordClient {
             user: &other_user,
             ..record
@@ -194,13 +204,14 @@ async fn write_returns_404_when_the_id_belongs_to_another_trip(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn upsert_returns_404_after_the_trip_is_deleted(pool: PgPool) {
+async fn write_returns_404_after_the_trip_is_deleted(pool: PgPool) {
     let user = create_user(&pool).await;
     for record in create_record_clients(&user).await {
         user.delete(&format!("/trips/{}", record.trip_id))
             .expect_success()
             .await;
         assert_error(&record.put(LATER).await, 404, "not_found");
+        assert_error(&record.delete(LATER).await, 404, "not_found");
     }
 }
 
@@ -220,5 +231,15 @@ async fn count_limit_allows_an_update(pool: PgPool) {
     for record in create_record_clients(&user).await {
         record.fill_trip_to_limit(&pool).await;
         record.put(LATER).await.assert_status_ok();
+    }
+}
+
+#[sqlx::test]
+async fn count_limit_rejects_restoring_a_deleted_record(pool: PgPool) {
+    let user = create_user(&pool).await;
+    for record in create_record_clients(&user).await {
+        record.delete(UPDATED_AT).expect_success().await;
+        record.with_new_id().fill_trip_to_limit(&pool).await;
+        assert_error(&record.put(LATER).await, 422, "limit_exceeded");
     }
 }

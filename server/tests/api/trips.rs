@@ -173,6 +173,21 @@ async fn list_trips_omits_trips_of_other_users(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn list_trips_sorts_by_start_date(pool: PgPool) {
+    let user = create_user(&pool).await;
+    for (name, start_date) in [
+        ("B", "2027-03-02"),
+        ("C", "2027-03-03"),
+        ("A", "2027-03-01"),
+    ] {
+        let input = json!({ "name": name, "startDate": start_date });
+        put_trip(&user, Uuid::new_v4(), input).await;
+    }
+    let trips = user.get_json("/trips").await;
+    assert_eq!(get_field_values(&trips, "name"), ["A", "B", "C"]);
+}
+
+#[sqlx::test]
 async fn every_trip_route_returns_404_for_another_user(pool: PgPool) {
     let trip_id = create_user(&pool).await.create_trip().await;
     let other_user = create_user(&pool).await;
@@ -224,4 +239,21 @@ async fn repeated_delete_trip_returns_204(pool: PgPool) {
     let path = format!("/trips/{}", user.create_trip().await);
     user.delete(&path).expect_success().await;
     user.delete(&path).await.assert_status_no_content();
+}
+
+#[sqlx::test]
+async fn delete_trip_removes_every_record_under_it(pool: PgPool) {
+    let user = TestApp::new(&pool).create_user_with_data().await;
+    let trips = user.get_json("/trips").await;
+    let path = format!("/trips/{}", trips[0]["id"].as_str().unwrap());
+    user.delete(&path).expect_success().await;
+    for table_name in [
+        "destinations",
+        "itinerary_items",
+        "packing_items",
+        "expenses",
+    ] {
+        let row_count = count_rows(&pool, table_name).await;
+        assert_eq!(row_count, 0, "table: {table_name}");
+    }
 }
