@@ -23,6 +23,7 @@ export function createPreviewServices(): DeviceServices {
     tokenStorage: browserTokenStorage,
     openSqlConnection: openExpoSqlConnection,
     playHapticEffect: () => {},
+    setScreenReaderFocus: () => {},
     requestGoogleIdToken: createOidcSignIn({
       issuerUrl: process.env.EXPO_PUBLIC_GOOGLE_ISSUER_URL!,
       clientId: process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID!,

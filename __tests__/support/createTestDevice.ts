@@ -21,6 +21,7 @@ export async function createTestDevice(time = "2027-01-09T09:41") {
     fileSharing: { shareJsonFile: jest.fn(), deleteSharedFiles: jest.fn() },
     requestGoogleIdToken: null,
     playHapticEffect: jest.fn(),
+    setScreenReaderFocus: jest.fn(),
   };
 }
 

@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import type { Role } from "react-native";
 
 import { App } from "@/App";
 import type { DeviceServices } from "@/shared/device/DeviceServices";
+import { TAB_ROLE } from "@/shared/ui/tabRole";
 
 import { createTestDevice, type TestDevice } from "./createTestDevice";
 import { type StoredRecords, storeSignedInAccount } from "./storeSignedInAccount";
@@ -44,16 +46,23 @@ export async function restartApp(device: TestDevice) {
   await renderApp(device);
 }
 
-export async function pressControl(
-  role: "button" | "checkbox" | "radio" | "tab",
-  name: string | RegExp,
-) {
+export async function pressControl(role: Role, name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
   await runAndSettle(() => fireEvent.press(control));
 }
 
 export function pressButton(name: string | RegExp) {
   return pressControl("button", name);
+}
+
+export function openTab(name: string) {
+  return pressControl(TAB_ROLE, new RegExp(`^${name}$`));
+}
+
+export function runAccessibilityAction(element: typeof screen.root, actionName: string) {
+  return runAndSettle(() =>
+    fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } }),
+  );
 }
 
 export async function enterText(label: string, text: string) {

@@ -7,7 +7,7 @@ export function FakeMarker({ marker }: { marker: MapMarker }): ReactElement {
   return (
     <Pressable
       role={marker.onPress ? "button" : "img"}
-      aria-label={marker.accessibilityLabel}
+      aria-label={[marker.title, marker.description].filter(Boolean).join(", ")}
       onPress={() => marker.onPress?.()}
       className="active:opacity-70"
     >

@@ -22,7 +22,8 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Home: HomeTabs,
         Privacy: PrivacyScreen,
-        TripDetail: TripDetailScreen,
+        // Closing a swiped packing row must not go back, so iOS swipes back only from the edge.
+        TripDetail: { screen: TripDetailScreen, options: { fullScreenGestureEnabled: false } },
         TripEditor: { screen: TripEditorScreen, options: EDITOR_OPTIONS },
         SignInAgain: { screen: SignInScreen, options: EDITOR_OPTIONS },
       },

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "@/shared/ui/Icon";
+import { TAB_ROLE } from "@/shared/ui/tabRole";
 import { Text } from "@/shared/ui/Text";
 
 const TAB_ICONS = { Trips: "trail-sign", Spots: "map", Settings: "settings" } as const;
@@ -21,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Pressable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

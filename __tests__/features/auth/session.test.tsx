@@ -11,8 +11,8 @@ import {
   enterText,
   listSentRecords,
   openFirstTrip,
+  openTab,
   pressButton,
-  pressControl,
   renderSignedInApp,
   restartApp,
   runAndSettle,
@@ -33,7 +33,7 @@ async function renderOfflineWithTwoChanges() {
 }
 
 async function signOut() {
-  await pressControl("tab", "Settings");
+  await openTab("Settings");
   await pressButton("Sign out");
 }
 

@@ -8,8 +8,8 @@ import {
   enterText,
   listSentRecords,
   openFirstTrip,
+  openTab,
   pressButton,
-  pressControl,
   renderSignedInApp,
 } from "../../support/renderApp";
 
@@ -21,7 +21,7 @@ async function openBudget(expenses: Expense[] = [], overrides: Partial<Trip> = {
     expense: expenses,
   });
   await openFirstTrip();
-  await pressControl("tab", "Budget");
+  await openTab("Budget");
   return device;
 }
 

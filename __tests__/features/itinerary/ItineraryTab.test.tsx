@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 
 import type { ItineraryItem, Trip } from "@/shared/sync/entities";
@@ -15,6 +15,7 @@ import {
   pressButton,
   pressControl,
   renderSignedInApp,
+  runAccessibilityAction,
   runAndSettle,
 } from "../../support/renderApp";
 
@@ -25,10 +26,7 @@ async function openItinerary(items: ItineraryItem[], overrides: Partial<Trip> = 
   return device;
 }
 
-async function runAccessibilityAction(title: string, actionName: string) {
-  const row = screen.getByRole("button", { name: title });
-  await runAndSettle(() => fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } }));
-}
+const getRow = (title: string) => screen.getByRole("button", { name: title });
 
 function getRowLabels() {
   return screen
@@ -77,13 +75,13 @@ describe("accessibility actions", () => {
     ["A", "moveDown"],
   ])("swaps two items when %s gets %s", async (title, actionName) => {
     await openItinerary(createDayItems(["A", "B"]));
-    await runAccessibilityAction(title, actionName);
+    await runAccessibilityAction(getRow(title), actionName);
     expect(getRowLabels()).toEqual(["B", "A"]);
   });
 
   it("moves an item to a chosen day", async () => {
     const device = await openItinerary(createDayItems(["A"]));
-    await runAccessibilityAction("A", "moveToDay");
+    await runAccessibilityAction(getRow("A"), "moveToDay");
     await pressControl("radio", / 5 March 2027/);
     expect(listSentRecords(device)).toMatchObject([{ date: "2027-03-05" }]);
   });

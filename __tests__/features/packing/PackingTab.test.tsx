@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { PackingItem } from "@/shared/sync/entities";
 
@@ -12,10 +12,11 @@ import {
   enterText,
   listSentRecords,
   openFirstTrip,
+  openTab,
   pressButton,
   pressControl,
   renderSignedInApp,
-  runAndSettle,
+  runAccessibilityAction,
 } from "../../support/renderApp";
 
 const otherTrip = createTrip({ name: "Peru", startDate: "2026-05-01", endDate: "2026-05-09" });
@@ -26,7 +27,7 @@ async function openPacking(items: PackingItem[] = []) {
     packingItem: items,
   });
   await openFirstTrip();
-  await pressControl("tab", "Packing");
+  await openTab("Packing");
   return device;
 }
 
@@ -103,11 +104,7 @@ it.each(["0", "100", "1.5"])("rejects the quantity %s", async (quantity) => {
 
 it("deletes through the accessibility action", async () => {
   await openPacking([createPackingItem()]);
-  await runAndSettle(() =>
-    fireEvent(screen.getByRole("checkbox"), "accessibilityAction", {
-      nativeEvent: { actionName: "delete" },
-    }),
-  );
+  await runAccessibilityAction(screen.getByRole("checkbox"), "delete");
   expect(getItemNames()).toEqual([]);
 });
 

@@ -4,8 +4,8 @@ import { createTrip } from "../../../dev/demo/factories";
 import { createAuthResponse, type FakeApi } from "../../../dev/fakes/createFakeApi";
 import {
   enterText,
+  openTab,
   pressButton,
-  pressControl,
   renderSignedInApp,
   restartApp,
   runAndSettle,
@@ -21,7 +21,7 @@ async function openSettings(handlers: FakeApi["handlers"] = {}) {
     data: { ...user, ...body },
   });
   Object.assign(device.fakeApi.handlers, handlers);
-  await pressControl("tab", "Settings");
+  await openTab("Settings");
   return device;
 }
 
@@ -41,7 +41,7 @@ it("keeps a new display name after a restart", async () => {
   const device = await openSettings();
   await saveDisplayName(" Slow boat ");
   await restartApp(device);
-  await pressControl("tab", "Settings");
+  await openTab("Settings");
   expect(screen.getByRole("button", { name: "Display name, Slow boat" })).toBeOnTheScreen();
 });
 
@@ -64,7 +64,7 @@ it("uses the default currency for a new trip", async () => {
   await pressButton("Default currency");
   await enterText("Search currencies", "nzd");
   await pressButton("NZD");
-  await pressControl("tab", "Trips");
+  await openTab("Trips");
   await pressButton("New trip");
   expect(screen.getByRole("button", { name: "Currency: NZD" })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { createTestSpot } from "./createTestSpot";
 import { listRequests, renderSpotsTab } from "./renderSpotsTab";
 import { createErrorResponse, type FakeResponse } from "../../../dev/fakes/createFakeApi";
-import { listSentRecords, pressButton, pressControl, runAndSettle } from "../../support/renderApp";
+import { listSentRecords, openTab, pressButton, runAndSettle } from "../../support/renderApp";
 
 const SPOT = createTestSpot();
 const PIN = /^Noodle stall, Food/;
@@ -64,7 +64,7 @@ it("does not cache an up-vote whose response arrives after sign-out", async () =
     new Promise((resolve) => (sendResponse = resolve));
   await pressButton("Up-vote · 4");
   await pressButton("Close");
-  await pressControl("tab", "Settings");
+  await openTab("Settings");
   await pressButton("Sign out");
   await screen.findByRole("button", { name: "Sign in" });
 

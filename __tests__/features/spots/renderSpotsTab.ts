@@ -9,7 +9,7 @@ import { CHIANG_MAI } from "./createTestSpot";
 import { createDestinations, createTrip } from "../../../dev/demo/factories";
 import { FakeMapView } from "../../../dev/fakes/FakeMapView";
 import type { TestDevice } from "../../support/createTestDevice";
-import { pressControl, renderSignedInApp, runAndSettle } from "../../support/renderApp";
+import { openTab, renderSignedInApp, runAndSettle } from "../../support/renderApp";
 
 const UPCOMING_TRIP = createTrip({
   destinations: createDestinations([
@@ -25,7 +25,7 @@ export async function renderSpotsTab(spots: Spot[] = [], trips = [UPCOMING_TRIP]
   handlers["GET /spots"] = () => ({ status: 200, data: spots });
   handlers["GET /spots/duplicates"] = () => ({ status: 200, data: [] });
   for (const spot of spots) handlers[`GET /spots/${spot.id}`] = () => ({ status: 200, data: spot });
-  await pressControl("tab", "Spots");
+  await openTab("Spots");
   await runAndSettle();
   return device;
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { ItineraryItem, Trip } from "@/shared/sync/entities";
 
@@ -17,7 +17,7 @@ import {
   pressControl,
   receiveRemoteChanges,
   renderSignedInApp,
-  runAndSettle,
+  runAccessibilityAction,
 } from "../../support/renderApp";
 
 async function openTripEditor(overrides: Partial<Trip> = {}, items: ItineraryItem[] = []) {
@@ -68,11 +68,7 @@ it("reorders destinations through an accessibility action", async () => {
       ["Huế", "VN", 16.5, 107.6],
     ]),
   });
-  await runAndSettle(() =>
-    fireEvent(screen.getByText(/^Huế/), "accessibilityAction", {
-      nativeEvent: { actionName: "moveUp" },
-    }),
-  );
+  await runAccessibilityAction(screen.getByText(/^Huế/), "moveUp");
   await pressButton("Save");
   expect(listSentRecords(device)).toMatchObject([
     {

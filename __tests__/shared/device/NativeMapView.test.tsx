@@ -3,11 +3,8 @@ import { View } from "react-native";
 import MapView, { Marker } from "react-native-maps";
 
 import type { MapViewProps } from "@/shared/device/DeviceServices";
-import {
-  MAP_LOAD_TIMEOUT_MS,
-  MARKER_DRAW_DURATION_MS,
-  NativeMapView,
-} from "@/shared/device/NativeMapView";
+import { MAP_LOAD_TIMEOUT_MS, NativeMapView } from "@/shared/device/NativeMapView";
+import { MARKER_DRAW_DURATION_MS } from "@/shared/device/NativeMarkers";
 
 const mockExtra = { hasAndroidMapKey: true };
 
@@ -34,14 +31,12 @@ function renderMap(overrides: Partial<MapViewProps> = {}) {
   return props;
 }
 
+function createMarker(title: string) {
+  return { key: title, position: REGION, title, element: <View />, onPress: jest.fn() };
+}
+
 function renderMarker() {
-  const marker = {
-    key: "a",
-    position: REGION,
-    accessibilityLabel: "A",
-    element: <View />,
-    onPress: jest.fn(),
-  };
+  const marker = createMarker("A");
   renderMap({ markers: [marker] });
   return marker;
 }
@@ -137,4 +132,13 @@ it("turns tracksViewChanges off once a marker has drawn", () => {
   expect(screen.UNSAFE_getByType(Marker).props.tracksViewChanges).toBe(true);
   advanceTimers(MARKER_DRAW_DURATION_MS);
   expect(screen.UNSAFE_getByType(Marker).props.tracksViewChanges).toBe(false);
+});
+
+it("renders a new marker after the existing ones", () => {
+  const props = renderMap({ markers: ["B", "C"].map(createMarker) });
+  screen.rerender(<NativeMapView {...props} markers={["A", "C"].map(createMarker)} />);
+  expect(screen.UNSAFE_getAllByType(Marker).map((marker) => marker.props.title)).toEqual([
+    "C",
+    "A",
+  ]);
 });

@@ -1,7 +1,7 @@
 // Behavior that the browser preview cannot show.
 
 import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo, DeviceEventEmitter, Dimensions, Platform } from "react-native";
+import { DeviceEventEmitter, Dimensions, Platform } from "react-native";
 
 import { createItineraryItem, createTrip, DEFAULT_TRIP_ID } from "../../../dev/demo/factories";
 import {
@@ -20,14 +20,6 @@ beforeEach(async () => {
   await openFirstTrip();
 });
 
-it("announces a field error to a screen reader", async () => {
-  await pressButton("Add plan");
-  await pressButton("Save");
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    "Give this plan a title.",
-  );
-});
-
 it.each([
   [1, 62],
   [2, 101],
@@ -43,6 +35,7 @@ if (Platform.OS === "android") {
     it("closes a sheet and stays on its screen", async () => {
       await pressButton("Add plan");
       await pressBackButton();
+      expect(screen.queryByLabelText("Title")).toBeNull();
       expect(screen.getByRole("button", { name: "Edit trip" })).toBeOnTheScreen();
     });
 

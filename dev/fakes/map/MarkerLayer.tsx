@@ -11,7 +11,7 @@ const MARKER_RADIUS = 17;
 const TITLE_OFFSET = 22;
 const TITLE_SIZE = { width: 100, height: 32 };
 /** A marker this close to the top or the bottom gets no title, which the controls would cover. */
-const TITLE_MARGINS = { top: 170, bottom: 120 };
+const TITLE_MARGINS = { top: 215, bottom: 150 };
 const TITLE_SIDES = ["below", "above"] as const;
 
 type TitleSide = (typeof TITLE_SIDES)[number];
@@ -65,7 +65,8 @@ function layOutTitles(entries: ProjectedMarker[], size: Size): Map<ProjectedMark
     height: 2 * MARKER_RADIUS,
   }));
   for (const entry of entries) {
-    if (!entry.marker.title || isNearEdge(entry, size)) continue;
+    // Only spots have a description, and the other markers need no title.
+    if (!entry.marker.description || isNearEdge(entry, size)) continue;
     const side = TITLE_SIDES.find((candidate) =>
       occupiedBoxes.every((box) => !hasOverlap(box, getTitleBox(entry, candidate))),
     );

@@ -5,7 +5,9 @@ import { type AccessibilityActionEvent, Pressable, View } from "react-native";
 import { useShadowStyle } from "@/shared/theme/colors";
 import { Badge } from "@/shared/ui/Badge";
 import { getCardRowClassName } from "@/shared/ui/Card";
-import { DragHandle, type RowDragState } from "@/shared/ui/ReorderableList";
+import { DragHandle } from "@/shared/ui/reorder/DragHandle";
+import { type RowDragState } from "@/shared/ui/reorder/ReorderableList";
+import { useRowFocus } from "@/shared/ui/reorder/useRowFocus";
 import { Text } from "@/shared/ui/Text";
 import { formatShortDate, formatTime } from "@/shared/utils/formatDates";
 
@@ -38,6 +40,7 @@ export const ItineraryItemRow = memo(function ItineraryItemRow({
   onAction,
 }: Props): ReactElement {
   const shadowStyle = useShadowStyle();
+  const { focusRef, retainFocus } = useRowFocus(item.id);
   const isUnscheduled = sectionDate === null;
   const subtitle = [item.placeName, item.note?.replace(/\s+/g, " ")].filter(Boolean).join(" · ");
   const formerDateLabel =
@@ -51,6 +54,7 @@ export const ItineraryItemRow = memo(function ItineraryItemRow({
   ];
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    retainFocus();
     onAction(nativeEvent.actionName as ItemAction, item);
   }
 
@@ -61,11 +65,12 @@ export const ItineraryItemRow = memo(function ItineraryItemRow({
       className={clsx(
         "mx-gutter flex-row",
         isLifted
-          ? "rounded-card border border-accent bg-surface"
+          ? "rounded-card border-x border-y border-accent bg-surface"
           : getCardRowClassName({ isFirst, isLast }),
       )}
     >
       <Pressable
+        ref={focusRef}
         role="button"
         aria-label={labelParts.filter(Boolean).join(", ")}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -18,7 +18,7 @@ import {
   ReorderableList,
   type ReorderableListHandle,
   type RowDragState,
-} from "@/shared/ui/ReorderableList";
+} from "@/shared/ui/reorder/ReorderableList";
 import { listDates } from "@/shared/utils/dates";
 import { useCurrentTime, useToday } from "@/shared/utils/useClock";
 

@@ -1,6 +1,6 @@
 import type { ItineraryItem } from "@/shared/sync/entities";
 import type { CardRowPosition } from "@/shared/ui/Card";
-import type { ReorderableRow } from "@/shared/ui/ReorderableList";
+import type { ReorderableRow } from "@/shared/ui/reorder/ReorderableList";
 import { groupBy, sortByOrder } from "@/shared/utils/collections";
 
 import {

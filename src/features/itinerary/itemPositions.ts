@@ -1,4 +1,4 @@
-import type { RowDrop } from "@/shared/ui/ReorderableList";
+import type { RowDrop } from "@/shared/ui/reorder/ReorderableList";
 
 import type { ItineraryRow, ItinerarySection } from "./buildItineraryLayout";
 import type { ItemPosition } from "./itemChanges";

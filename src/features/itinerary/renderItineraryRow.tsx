@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import type { RowDragState } from "@/shared/ui/ReorderableList";
+import type { RowDragState } from "@/shared/ui/reorder/ReorderableList";
 
 import type { ItineraryRow } from "./buildItineraryLayout";
 import { ItineraryItemRow } from "./ItineraryItemRow";

@@ -5,7 +5,7 @@ import type { ItineraryItem, Trip } from "@/shared/sync/entities";
 import { useCommitChanges } from "@/shared/sync/useCommitChanges";
 import { Dialog } from "@/shared/ui/overlay/Dialog";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
-import type { RowDrop } from "@/shared/ui/ReorderableList";
+import type { RowDrop } from "@/shared/ui/reorder/ReorderableList";
 import { formatTime } from "@/shared/utils/formatDates";
 import { quoteName } from "@/shared/utils/text";
 

@@ -4,9 +4,8 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { TextField } from "@/shared/ui/form/TextField";
-import { DiscardDialog } from "@/shared/ui/overlay/DiscardDialog";
 import { useCurrentOverlay } from "@/shared/ui/overlay/OverlayContext";
-import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
+import { useDismissForm } from "@/shared/ui/overlay/useDismissForm";
 import type { MapRegion, Position } from "@/shared/utils/geo";
 import { createTextSchema } from "@/shared/utils/text";
 
@@ -26,11 +25,11 @@ type Props = {
 /** Names and positions a place that search does not know. */
 export function PlacePickerSheet({ initialName, initialRegion, onSelect }: Props): ReactElement {
   const { close } = useCurrentOverlay();
-  const openOverlay = useOpenOverlay();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(placeFormSchema),
     defaultValues: { name: initialName },
   });
+  const dismissForm = useDismissForm(formState.isDirty);
 
   function submitPlace(position: Position): void {
     void handleSubmit(({ name }) => {
@@ -43,7 +42,7 @@ export function PlacePickerSheet({ initialName, initialRegion, onSelect }: Props
     <MapPickerSheet
       initialRegion={initialRegion}
       onConfirm={submitPlace}
-      onDismiss={formState.isDirty ? () => openOverlay(<DiscardDialog onDiscard={close} />) : close}
+      onDismiss={dismissForm}
       header={
         <TextField
           control={control}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ListCard } from "@/shared/ui/Card";
 import type { IconName } from "@/shared/ui/Icon";
-import { IconButton } from "@/shared/ui/IconButton";
+import { CloseButton } from "@/shared/ui/IconButton";
 import { IconTile } from "@/shared/ui/IconTile";
 import { ListRow } from "@/shared/ui/ListRow";
 import { Screen } from "@/shared/ui/Screen";
@@ -64,17 +64,7 @@ export function PrivacyScreen(): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <Screen
-      title="Privacy"
-      headerAccessory={
-        <IconButton
-          label="Close"
-          icon="close"
-          onPress={navigation.goBack}
-          className="bg-surface-muted"
-        />
-      }
-    >
+    <Screen title="Privacy" headerAccessory={<CloseButton onPress={navigation.goBack} />}>
       <ScrollView
         contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: insets.bottom + 24 }}
       >

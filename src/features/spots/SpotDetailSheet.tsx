@@ -74,7 +74,7 @@ export function SpotDetailSheet({ cachedSpot, origin, onSaved, onNewTrip }: Prop
 function SpotSummary({ spot, origin }: { spot: Spot; origin: Position | null }): ReactElement {
   const distanceMetres = origin ? calculateDistanceMetres(origin, spot) : undefined;
   return (
-    <View className="flex-1 flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3">
       <IconTile name={SPOT_CATEGORIES[spot.category].icon} />
       <Text variant="mono" color="textMuted" className="flex-1">
         {formatSpotSummary(spot, distanceMetres)}

@@ -58,7 +58,7 @@ export function SpotMap({
       key: `${spot.id} ${spot.category} ${spot.status}`,
       position: spot,
       title: spot.name,
-      accessibilityLabel: `${spot.name}, ${SPOT_CATEGORIES[spot.category].label}${statusSuffix}`,
+      description: SPOT_CATEGORIES[spot.category].label + statusSuffix,
       element: <SpotPin spot={spot} />,
       onPress: () => onOpenSpot(spot),
     };
@@ -68,7 +68,7 @@ export function SpotMap({
     return {
       key: `${members[0]!.id} ${members.length}`,
       position,
-      accessibilityLabel: formatCount(members.length, "spot"),
+      title: formatCount(members.length, "spot"),
       element: <ClusterPin spotCount={members.length} />,
       onPress: () => (expandedRegion ? moveToRegion(expandedRegion) : openSpotMenu(members)),
     };
@@ -81,7 +81,7 @@ export function SpotMap({
     markers.unshift({
       key: "device",
       position: devicePosition,
-      accessibilityLabel: "You are here",
+      title: "You are here",
       element: <DevicePositionPin />,
     });
   }

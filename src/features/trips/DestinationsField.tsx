@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import { randomUUID } from "expo-crypto";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -11,26 +10,14 @@ import { useFontScale } from "@/shared/theme/typography";
 import { Button } from "@/shared/ui/Button";
 import { Card } from "@/shared/ui/Card";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
-import { IconButton } from "@/shared/ui/IconButton";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
-import {
-  DragHandle,
-  ReorderableList,
-  type ReorderableRow,
-  type RowDragState,
-} from "@/shared/ui/ReorderableList";
+import { ReorderableList } from "@/shared/ui/reorder/ReorderableList";
 import { Text } from "@/shared/ui/Text";
 import { moveElement } from "@/shared/utils/collections";
 
-import { DestinationLabel } from "./DestinationLabel";
+import { DestinationRow } from "./DestinationRow";
 import { MAX_DESTINATION_COUNT } from "./tripFormSchema";
 
-const ACCESSIBILITY_ACTIONS = [
-  { name: "moveUp", label: "Move up" },
-  { name: "moveDown", label: "Move down" },
-];
-
-type DestinationRow = ReorderableRow & { destination: Destination; index: number };
 type Props = {
   destinations: Destination[];
   palette: CoverPalette;
@@ -60,42 +47,8 @@ export function DestinationsField({ destinations, palette, onChange }: Props): R
     replaceDestinations(moveElement(destinations, fromIndex, Math.max(toIndex, 0)));
   }
 
-  function renderRow(
-    { destination, index }: DestinationRow,
-    { isLifted, startDrag }: RowDragState,
-  ): ReactElement {
-    return (
-      <View
-        testID="destination"
-        style={{ height }}
-        className={clsx(
-          "flex-row items-center border-b bg-surface",
-          isLifted ? "border-t border-accent" : "border-border",
-        )}
-      >
-        <View
-          accessible
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            moveDestination(index, nativeEvent.actionName === "moveUp" ? index - 1 : index + 1)
-          }
-          className="flex-1"
-        >
-          <DestinationLabel destination={destination} index={index} numberOfLines={1} />
-        </View>
-        <IconButton
-          label={`Remove ${destination.name}`}
-          icon="close"
-          className="-mr-1.5"
-          size={20}
-          color="textMuted"
-          onPress={() =>
-            replaceDestinations(destinations.filter(({ id }) => id !== destination.id))
-          }
-        />
-        <DragHandle onLongPress={startDrag} />
-      </View>
-    );
+  function removeDestination(index: number): void {
+    replaceDestinations(destinations.filter((_destination, otherIndex) => otherIndex !== index));
   }
 
   return (
@@ -106,7 +59,16 @@ export function DestinationsField({ destinations, palette, onChange }: Props): R
       <ReorderableList
         isNested
         rows={rows}
-        renderRow={renderRow}
+        renderRow={({ destination, index }, dragState) => (
+          <DestinationRow
+            {...dragState}
+            destination={destination}
+            index={index}
+            height={height}
+            onMove={(step) => moveDestination(index, index + step)}
+            onRemove={() => removeDestination(index)}
+          />
+        )}
         placeholderClassName="flex-1 bg-accent-subtle"
         onDrop={({ fromIndex, toIndex }) => {
           moveDestination(fromIndex, toIndex);

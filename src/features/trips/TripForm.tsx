@@ -4,7 +4,7 @@ import { type ReactElement, useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { FormButtons } from "@/shared/ui/form/FormButtons";
-import { IconButton } from "@/shared/ui/IconButton";
+import { CloseButton } from "@/shared/ui/IconButton";
 import { DiscardDialog } from "@/shared/ui/overlay/DiscardDialog";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { Screen } from "@/shared/ui/Screen";
@@ -65,17 +65,7 @@ export function TripForm({
   );
 
   return (
-    <Screen
-      title={title}
-      headerAccessory={
-        <IconButton
-          label="Close"
-          icon="close"
-          onPress={navigation.goBack}
-          className="bg-surface-muted"
-        />
-      }
-    >
+    <Screen title={title} headerAccessory={<CloseButton onPress={navigation.goBack} />}>
       <ScrollBody footer={footer}>
         <RouteFields form={form} tripId={tripId} />
         <DateFields form={form} />

@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
+import { TAB_ROLE } from "@/shared/ui/tabRole";
 import { Text } from "@/shared/ui/Text";
 
 export const TRIP_TAB_BAR_HEIGHT = 48;
@@ -27,7 +28,7 @@ export function TripTabBar({
         return (
           <Pressable
             key={tab}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             onPress={() => onSelect(tab)}
             className={clsx(

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from "axios";
 import type { ComponentType, ReactElement } from "react";
+import type { View } from "react-native";
 
 import type { MapRegion, Position } from "@/shared/utils/geo";
 
@@ -51,9 +52,9 @@ export type MapMarker = {
   /** Must change whenever `element` looks different, because Android draws a marker only once. */
   key: string;
   position: Position;
-  /** A caption, for a map that has no labels of its own. */
-  title?: string;
-  accessibilityLabel: string;
+  /** With `description`, the marker's callout and its label for screen readers. */
+  title: string;
+  description?: string;
   /** Centred on `position`. */
   element: ReactElement;
   onPress?: () => void;
@@ -101,6 +102,8 @@ export type DeviceServices = {
   tokenStorage: TokenStorage;
   openSqlConnection: () => Promise<SqlConnection>;
   playHapticEffect: (effect: HapticEffect) => void;
+  /** Moves the focus of VoiceOver or TalkBack. */
+  setScreenReaderFocus: (view: View) => void;
   /** Null in a build without a Google client id. */
   requestGoogleIdToken: RequestIdToken | null;
   MapView: ComponentType<MapViewProps>;

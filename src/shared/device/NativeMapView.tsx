@@ -3,19 +3,18 @@ import Constants from "expo-constants";
 import { type ReactElement, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { Platform, StyleSheet, useColorScheme } from "react-native";
-import MapView, { type LatLng, Marker, type Region } from "react-native-maps";
+import MapView, { type LatLng, type Region } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
 
 import { type MapRegion, type Position, wrapLongitude } from "@/shared/utils/geo";
 
-import type { MapMarker, MapViewProps } from "./DeviceServices";
+import type { MapViewProps } from "./DeviceServices";
+import { NativeMarkers } from "./NativeMarkers";
 import { useGoogleMapStyle } from "./useGoogleMapStyle";
 
 export const MAP_LOAD_TIMEOUT_MS = 15_000;
-export const MARKER_DRAW_DURATION_MS = 500;
 const MOVE_DURATION_MS = 350;
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /**
  * Apple Maps on iOS and Google Maps on Android. react-native-maps has no error event, so a load
@@ -97,34 +96,8 @@ function PlatformMap({
       }}
       onLongPress={({ nativeEvent }) => onLongPress(toPosition(nativeEvent.coordinate))}
     >
-      {markers.map((marker) => (
-        <PlatformMarker key={`${marker.key} ${colorScheme}`} marker={marker} />
-      ))}
+      <NativeMarkers key={colorScheme} markers={markers} />
     </MapView>
-  );
-}
-
-function PlatformMarker({ marker }: { marker: MapMarker }): ReactElement {
-  // While `tracksViewChanges` is on, Android keeps redrawing the marker's bitmap.
-  const [isDrawn, setIsDrawn] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsDrawn(true), MARKER_DRAW_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-
-  return (
-    <Marker
-      coordinate={{ latitude: marker.position.lat, longitude: marker.position.lon }}
-      anchor={CENTER_ANCHOR}
-      tracksViewChanges={!isDrawn}
-      zIndex={marker.onPress ? 1 : 0}
-      accessible
-      accessibilityRole={marker.onPress ? "button" : "image"}
-      accessibilityLabel={marker.accessibilityLabel}
-      onPress={() => marker.onPress?.()}
-    >
-      {marker.element}
-    </Marker>
   );
 }
 

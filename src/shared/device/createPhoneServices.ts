@@ -2,7 +2,7 @@ import { create as createHttpClient } from "axios";
 import { fetch as fetchStream } from "expo/fetch";
 import * as Haptics from "expo-haptics";
 import * as SecureStore from "expo-secure-store";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { createLocationService } from "./createLocationService";
 import { createOidcSignIn } from "./createOidcSignIn";
@@ -53,6 +53,7 @@ export function createPhoneServices(): DeviceServices {
     },
     openSqlConnection: openExpoSqlConnection,
     playHapticEffect: (effect) => void HAPTIC_EFFECTS[effect](),
+    setScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, "focus"),
     requestGoogleIdToken: createGoogleSignIn(),
     MapView: NativeMapView,
     TimePicker: NativeTimePicker,

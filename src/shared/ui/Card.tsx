@@ -34,7 +34,8 @@ export type CardRowPosition = { isFirst: boolean; isLast: boolean };
 export function getCardRowClassName({ isFirst, isLast }: CardRowPosition): string {
   return clsx(
     "overflow-hidden border-x border-b border-border bg-surface",
-    isFirst && "rounded-t-card border-t",
+    // Android draws nothing inside a rounded view after one of its border widths is unset.
+    isFirst ? "rounded-t-card border-t" : "border-t-0",
     isLast && "rounded-b-card",
   );
 }

@@ -41,3 +41,7 @@ export function IconButton({
     </Pressable>
   );
 }
+
+export function CloseButton({ onPress }: { onPress: () => void }): ReactElement {
+  return <IconButton label="Close" icon="close" onPress={onPress} className="bg-surface-muted" />;
+}

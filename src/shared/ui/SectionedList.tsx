@@ -69,6 +69,7 @@ export function SectionedList<Key extends string, Item extends { id: string }>({
       getItemType={(row) => row.type}
       renderItem={renderRow}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: FLOATING_AREA_CLEARANCE }}
     />

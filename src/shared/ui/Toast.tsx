@@ -1,12 +1,11 @@
-import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
 import { useRuntime } from "@/shared/RuntimeContext";
 
 import type { ToastContent } from "./createToastStore";
 import { Text } from "./Text";
-import { useAnnouncement } from "./useAnnouncement";
 
 export function useShowToast(): (toast: ToastContent) => void {
   return useRuntime().toastStore.getState().showToast;
@@ -14,7 +13,14 @@ export function useShowToast(): (toast: ToastContent) => void {
 
 export function Toast(): ReactElement | null {
   const { toast, hideToast } = useStore(useRuntime().toastStore);
-  useAnnouncement(toast?.message);
+
+  // Depends on the object, so that a repeated message is announced again.
+  useEffect(() => {
+    if (toast === null) return;
+    const undoHint = toast.onUndo ? ". Undo is available." : "";
+    AccessibilityInfo.announceForAccessibility(toast.message + undoHint);
+  }, [toast]);
+
   if (toast === null) return null;
 
   const { message, onUndo } = toast;

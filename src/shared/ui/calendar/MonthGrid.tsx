@@ -103,7 +103,7 @@ function DayCell({
         className={clsx(
           "h-11 w-11 items-center justify-center rounded-input",
           isSelected ? "bg-primary" : isHighlighted && "bg-accent-subtle",
-          isToday && !isSelected && "border border-accent",
+          isToday && !isSelected ? "border border-accent" : "border-0",
         )}
       >
         <Text

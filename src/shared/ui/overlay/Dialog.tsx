@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import { OverlayHeading } from "./OverlayHeading";
 import { Button, type ButtonVariant } from "../Button";
 import { Text } from "../Text";
 import { Backdrop } from "./Backdrop";
@@ -41,9 +42,11 @@ export function Dialog({
           className="shrink overflow-hidden rounded-sheet border border-border bg-background"
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">
-            <Text role="heading" variant="sheetTitle">
-              {title}
-            </Text>
+            <OverlayHeading>
+              <Text variant="sheetTitle" maxFontSizeMultiplier={1.3}>
+                {title}
+              </Text>
+            </OverlayHeading>
             <Text color="textMuted" className="mb-3">
               {message}
             </Text>

@@ -1,20 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { useDismissForm } from "./useDismissForm";
 import { ScrollBody } from "../ScrollBody";
-import { DiscardDialog } from "./DiscardDialog";
-import { useCurrentOverlay } from "./OverlayContext";
 import { Sheet } from "./Sheet";
-import { useOpenOverlay } from "./useOpenOverlay";
 
 type Props = { title: string; isDirty: boolean; footer: ReactNode; children: ReactNode };
 
 /** A sheet that asks before it discards edits. */
 export function FormSheet({ title, isDirty, footer, children }: Props): ReactElement {
-  const { close } = useCurrentOverlay();
-  const openOverlay = useOpenOverlay();
-  const confirmDiscard = (): void => openOverlay(<DiscardDialog onDiscard={close} />);
+  const dismissForm = useDismissForm(isDirty);
   return (
-    <Sheet title={title} onDismiss={isDirty ? confirmDiscard : close}>
+    <Sheet title={title} onDismiss={dismissForm}>
       <ScrollBody footer={footer}>{children}</ScrollBody>
     </Sheet>
   );

@@ -5,7 +5,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { IconButton } from "../IconButton";
+import { OverlayHeading } from "./OverlayHeading";
+import { CloseButton } from "../IconButton";
 import { Text } from "../Text";
 import { Backdrop } from "./Backdrop";
 import { useCurrentOverlay } from "./OverlayContext";
@@ -65,22 +66,14 @@ export function Sheet({
             <View collapsable={false} className="px-gutter pb-2 pt-2.5">
               <View className="h-[5px] w-10 self-center rounded-full bg-border-strong opacity-50" />
               <View className="mt-2 flex-row items-center gap-3">
-                {header ?? (
-                  <Text
-                    role="heading"
-                    variant="sheetTitle"
-                    maxFontSizeMultiplier={1.3}
-                    className="flex-1"
-                  >
-                    {title}
-                  </Text>
-                )}
-                <IconButton
-                  label="Close"
-                  icon="close"
-                  onPress={dismiss}
-                  className="bg-surface-muted"
-                />
+                <OverlayHeading className="flex-1">
+                  {header ?? (
+                    <Text variant="sheetTitle" maxFontSizeMultiplier={1.3}>
+                      {title}
+                    </Text>
+                  )}
+                </OverlayHeading>
+                <CloseButton onPress={dismiss} />
               </View>
             </View>
           </GestureDetector>
