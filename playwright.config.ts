@@ -1,4 +1,4 @@
-import { defineConfig } from "@playwright/test";
+import { defineConfig, type PlaywrightTestOptions, type Project } from "@playwright/test";
 
 import { findChromium } from "./dev/scripts/commands";
 import {
@@ -12,6 +12,25 @@ import type { ScreenOptions } from "./e2e/support/screenFixtures";
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+
+const LARGE_TEXT_STORAGE = {
+  cookies: [],
+  origins: [{ origin: TEST_PREVIEW_URL, localStorage: [{ name: "fontScale", value: "3" }] }],
+};
+
+type ScreenshotProject = Project<PlaywrightTestOptions & ScreenOptions>;
+
+function createScreenshotProject(
+  name: string,
+  options: ScreenshotProject["use"],
+): ScreenshotProject {
+  return {
+    name: `screens-${name}`,
+    testMatch: "*.screens.ts",
+    timeout: 240_000,
+    use: { deviceScaleFactor: 2, safeAreaInsets: { top: 47, bottom: 34 }, ...options },
+  };
+}
 
 export default defineConfig<ScreenOptions>({
   testDir: "e2e",
@@ -31,22 +50,12 @@ export default defineConfig<ScreenOptions>({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
-    {
-      name: "screens-390",
-      testMatch: "*.screens.ts",
-      timeout: 240_000,
-      use: { deviceScaleFactor: 2, safeAreaInsets: { top: 47, bottom: 34 } },
-    },
-    {
-      name: "screens-320",
-      testMatch: "*.screens.ts",
-      timeout: 240_000,
-      use: {
-        deviceScaleFactor: 2,
-        viewport: SMALL_PHONE_VIEWPORT,
-        safeAreaInsets: { top: 20, bottom: 0 },
-      },
-    },
+    createScreenshotProject("390", {}),
+    createScreenshotProject("320", {
+      viewport: SMALL_PHONE_VIEWPORT,
+      safeAreaInsets: { top: 20, bottom: 0 },
+    }),
+    createScreenshotProject("large-text", { storageState: LARGE_TEXT_STORAGE }),
     { name: "bench", testMatch: "*.bench.ts", timeout: 900_000 },
   ],
   webServer: [

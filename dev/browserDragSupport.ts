@@ -33,10 +33,3 @@ function preventScrollDuringDrag(event: TouchEvent): void {
 
 Object.assign(UIManager, { measureLayout });
 document.addEventListener("touchmove", preventScrollDuringDrag, { passive: false });
-
-const style = document.createElement("style");
-style.textContent = `
-  [data-testid=drag-handle] { touch-action: none !important; cursor: grab !important; }
-  [data-testid=itinerary-list] { overflow-anchor: none; }
-`;
-document.head.append(style);

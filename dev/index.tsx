@@ -1,6 +1,8 @@
 import "@expo/metro-runtime";
 import "../global.css";
+import "./preview.css";
 import "./browserDragSupport";
+import "./browserFontScale";
 
 import { registerRootComponent } from "expo";
 import { maybeCompleteAuthSession } from "expo-web-browser";
