@@ -3,7 +3,6 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-scre
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -11,8 +10,8 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { RootNavigation } from "@/navigation/RootNavigation";
 import { ErrorScreen } from "@/providers/ErrorScreen";
 import { RuntimeProvider } from "@/providers/RuntimeProvider";
+import { ThemeProvider } from "@/providers/ThemeProvider";
 import type { DeviceServices } from "@/shared/device/DeviceServices";
-import { DARK_COLORS, LIGHT_COLORS, ThemeColorsContext } from "@/shared/theme/colors";
 import { FONT_FILES } from "@/shared/theme/typography";
 import { ICON_FONT_FILES } from "@/shared/ui/Icon";
 import { OverlayHost } from "@/shared/ui/overlay/OverlayHost";
@@ -21,9 +20,8 @@ void preventAutoHideAsync();
 
 export function App({ services }: { services: DeviceServices }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILES });
-  const colors = useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
   return (
-    <ThemeColorsContext value={colors}>
+    <ThemeProvider>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
@@ -38,6 +36,6 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </ThemeColorsContext>
+    </ThemeProvider>
   );
 }

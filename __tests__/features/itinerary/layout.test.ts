@@ -4,7 +4,7 @@ import { calculateItemRowSize } from "@/features/itinerary/rowMetrics";
 
 import { createDayItems, createItineraryItem } from "../../../dev/demo/factories";
 
-const METRICS = { listWidth: 390, fontScale: 1, timeColumnWidth: 54 };
+const METRICS = { listWidth: 390, fontScale: 1, timeColumnWidth: 54, isNarrow: false };
 const items = createDayItems(["A", "B"]);
 // Rows: Day 1, A, B, Day 2, empty row, Unscheduled, empty row.
 const { rows, sections } = buildItineraryLayout(["2027-03-01", "2027-03-02"], items, METRICS);

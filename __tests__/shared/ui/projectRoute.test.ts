@@ -1,7 +1,7 @@
 import { COVER_LAYOUTS } from "@/shared/ui/cover/coverLayouts";
 import { projectRoute } from "@/shared/ui/cover/projectRoute";
 
-const layout = COVER_LAYOUTS.card;
+const layout = COVER_LAYOUTS.editor;
 
 it.each([
   ["one destination", [{ lat: 13.75, lon: 100.5 }]],

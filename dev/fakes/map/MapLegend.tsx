@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
 import { getCoverPalette } from "@/shared/theme/colors";
+import { COVER_LAYOUTS } from "@/shared/ui/cover/coverLayouts";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
 import { Text } from "@/shared/ui/Text";
 import { formatDistance } from "@/shared/utils/formatGeo";
@@ -38,7 +39,7 @@ export function MapLegend({ camera, size, bottom }: Props): ReactElement {
       </View>
       {camera.lonSpan < MIN_OUTLINE_LON_SPAN && size.height >= MIN_HEIGHT_FOR_OVERVIEW && (
         <View className="h-[76px] w-[76px] overflow-hidden rounded-input border-2 border-surface">
-          <RouteCover route={route} palette={getCoverPalette(0)} layoutName="thumbnail" />
+          <RouteCover route={route} palette={getCoverPalette(0)} layout={COVER_LAYOUTS.thumbnail} />
         </View>
       )}
     </View>

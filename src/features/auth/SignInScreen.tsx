@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCurrentUser } from "@/shared/session/hooks";
 import { getCoverPalette } from "@/shared/theme/colors";
+import { COVER_LAYOUTS } from "@/shared/ui/cover/coverLayouts";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
 import { IconButton } from "@/shared/ui/IconButton";
 import { LightStatusBar } from "@/shared/ui/LightStatusBar";
@@ -58,7 +59,11 @@ export function SignInScreen(): ReactElement {
           <RouteCover
             route={COVER_ROUTE}
             palette={PALETTE}
-            layoutName={coverHeight > MAX_COMPACT_COVER_HEIGHT ? "signIn" : "signInCompact"}
+            layout={
+              coverHeight > MAX_COMPACT_COVER_HEIGHT
+                ? COVER_LAYOUTS.signIn
+                : COVER_LAYOUTS.signInCompact
+            }
           />
           {hasExpiredSession && (
             <View className="absolute right-4" style={{ top: insets.top + 8 }}>
@@ -71,11 +76,11 @@ export function SignInScreen(): ReactElement {
               />
             </View>
           )}
-          <Text role="heading" variant="display" color="coverText" maxFontSizeMultiplier={1.2}>
+          <Text role="heading" variant="display" color="coverText" maxFontScale={1.2}>
             Daypack
           </Text>
-          <Text variant="tagline" color="coverText" maxFontSizeMultiplier={1.2}>
-            Your whole trip, signal or not.
+          <Text variant="tagline" color="coverText" maxFontScale={1.2}>
+            {hasExpiredSession ? "Sign in again to sync." : "Your whole trip, signal or not."}
           </Text>
         </View>
         <CredentialsForm />

@@ -1,9 +1,11 @@
 import type { Big } from "big.js";
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import type { Trip } from "@/shared/sync/entities";
 import type { ColorName } from "@/shared/theme/colors";
+import { useIsNarrowLayout } from "@/shared/theme/fontScale";
 import { TEXT_STYLES } from "@/shared/theme/typography";
 import { Badge } from "@/shared/ui/Badge";
 import { Button } from "@/shared/ui/Button";
@@ -23,6 +25,7 @@ type Props = { trip: Trip; spent: Big; onSetBudget: () => void };
 
 export function BudgetCard({ trip, spent, onSetBudget }: Props): ReactElement {
   const summary = calculateBudgetSummary(trip, spent, useToday());
+  const isNarrow = useIsNarrowLayout();
   const formatAmount = (amount: Big): string => formatMoney(amount, trip.currency);
 
   if (summary === null) {
@@ -48,7 +51,7 @@ export function BudgetCard({ trip, spent, onSetBudget }: Props): ReactElement {
           text={formatAmount(remaining)}
           color={level === "danger" ? "danger" : "text"}
         />
-        <View className="items-start gap-1">
+        <View className={clsx("items-start gap-1", isNarrow && "shrink flex-row flex-wrap")}>
           {level === "danger" && <Badge tone="danger" icon="alert-circle" label="Over budget" />}
           {level === "warning" && (
             <Badge
@@ -97,7 +100,7 @@ function HeadlineAmount({
         testID="headline-amount"
         variant="display"
         color={color}
-        allowFontScaling={false}
+        maxFontScale={1}
         style={{ fontSize }}
       >
         {text}

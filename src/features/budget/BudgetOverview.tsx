@@ -7,7 +7,8 @@ import { Banner } from "@/shared/ui/Banner";
 import { formatCount } from "@/shared/utils/text";
 
 import { BudgetCard } from "./BudgetCard";
-import { calculateCategoryTotals, CategoryChart } from "./CategoryChart";
+import { calculateCategoryTotals } from "./calculateCategoryTotals";
+import { CategoryChart } from "./CategoryChart";
 import { selectExpensesWithoutRate } from "./conversion";
 
 type Props = { trip: Trip; expenses: Expense[]; onSetBudget: () => void; onAddRates: () => void };

@@ -1,36 +1,20 @@
-import type { Big } from "big.js";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Rect, Svg } from "react-native-svg";
 
-import type { Expense } from "@/shared/sync/entities";
 import { useThemeColors } from "@/shared/theme/colors";
-import { useFontScale } from "@/shared/theme/typography";
+import { useFontScale } from "@/shared/theme/fontScale";
 import { Card } from "@/shared/ui/Card";
 import { Text } from "@/shared/ui/Text";
-import { groupBy } from "@/shared/utils/collections";
 import { formatMoney } from "@/shared/utils/formatMoney";
 
-import { sumExpenses } from "./conversion";
-import { EXPENSE_CATEGORIES, type ExpenseCategory } from "./expenseCategories";
+import type { CategoryTotal } from "./calculateCategoryTotals";
+import { EXPENSE_CATEGORIES } from "./expenseCategories";
 
 const BAR_HEIGHT = 14;
 const MIN_BAR_PERCENT = 3;
 const LABEL_WIDTH = 66;
 const AMOUNT_CHARACTER_WIDTH = 8.2;
-
-export type CategoryTotal = { category: ExpenseCategory; total: Big };
-
-/** Returns the categories that have spending, largest first. */
-export function calculateCategoryTotals(
-  expenses: readonly Expense[],
-  currency: string,
-): CategoryTotal[] {
-  return [...groupBy(expenses, (expense) => expense.category)]
-    .map(([category, group]) => ({ category, total: sumExpenses(group, currency) }))
-    .filter(({ total }) => total.gt(0))
-    .sort((left, right) => right.total.cmp(left.total));
-}
 
 export function CategoryChart({
   totals,

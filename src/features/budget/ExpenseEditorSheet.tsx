@@ -9,7 +9,7 @@ import { useTripRecords } from "@/shared/sync/hooks";
 import { pickChangedFields, pickGroupIfChanged } from "@/shared/sync/recordChanges";
 import { useCommitChanges } from "@/shared/sync/useCommitChanges";
 import { DateSheet } from "@/shared/ui/calendar/DateSheet";
-import { CategoryPicker } from "@/shared/ui/Chip";
+import { CategoryPicker } from "@/shared/ui/CategoryChips";
 import { FormButtons } from "@/shared/ui/form/FormButtons";
 import { PickerField } from "@/shared/ui/form/PickerField";
 import { TextField } from "@/shared/ui/form/TextField";
@@ -143,6 +143,7 @@ function ExpenseForm({
         name="note"
         label="Note"
         placeholder="Optional"
+        isWrapping
         returnKeyType="done"
       />
     </FormSheet>

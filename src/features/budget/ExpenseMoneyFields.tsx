@@ -52,12 +52,7 @@ export function AmountField({
       placeholder="0"
       inputMode="decimal"
       autoFocus={autoFocus}
-      style={[
-        amount.length > MAX_LARGE_AMOUNT_LENGTH
-          ? TEXT_STYLES.sectionTitle
-          : TEXT_STYLES.screenTitle,
-        { minHeight: 72 },
-      ]}
+      style={[TEXT_STYLES.amountInput, amount.length > MAX_LARGE_AMOUNT_LENGTH && { fontSize: 24 }]}
       accessory={
         <Pressable
           role="button"
@@ -87,7 +82,7 @@ export function ConversionFields({ control, lastRates }: Props): ReactElement | 
     name: ["amount", "currency", "tripCurrency"],
   });
   const {
-    field: { value: conversion, onChange },
+    field: { ref, value: conversion, onChange },
     formState: { isSubmitted },
   } = useController({ control, name: "conversion" });
   if (currency === tripCurrency) return null;
@@ -103,6 +98,7 @@ export function ConversionFields({ control, lastRates }: Props): ReactElement | 
     const isTyped = conversion.typedField === name;
     return (
       <LabelledInput
+        ref={isTyped ? ref : undefined}
         label={label}
         placeholder={placeholder}
         inputMode="decimal"

@@ -1,5 +1,5 @@
 import type { Expense } from "@/shared/sync/entities";
-import type { CategoryOptions } from "@/shared/ui/Chip";
+import type { CategoryOptions } from "@/shared/ui/CategoryChips";
 
 export type ExpenseCategory = Expense["category"];
 

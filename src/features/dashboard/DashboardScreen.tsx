@@ -23,7 +23,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <Screen title="Trips" headerAccessory={<SyncIndicator />}>
       <SyncBanner />
-      {hasTrips && <TripList trips={trips} />}
+      {hasTrips && <TripList trips={trips} onNewTrip={openNewTripEditor} />}
       {trips?.length === 0 && (
         <ScrollView refreshControl={refreshControl} contentContainerClassName="grow px-gutter">
           <DashboardEmptyState onNewTrip={openNewTripEditor} />

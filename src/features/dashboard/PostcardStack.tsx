@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { COVER_COLORS, getCoverPalette, useShadowStyle } from "@/shared/theme/colors";
+import { COVER_LAYOUTS } from "@/shared/ui/cover/coverLayouts";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
 
 /** Peru, the Balkans and the Mekong, from back to front. */
@@ -39,11 +40,17 @@ const POSTCARDS = [
   },
 ];
 
+const MIN_FULL_SIZE_SCREEN_HEIGHT = 640;
+
 /** The illustration of the empty Dashboard. */
 export function PostcardStack(): ReactElement {
   const shadowStyle = useShadowStyle();
+  const isScreenShort = useWindowDimensions().height < MIN_FULL_SIZE_SCREEN_HEIGHT;
   return (
-    <View className="h-[214px] w-[132px]">
+    <View
+      className="h-[214px] w-[132px]"
+      style={isScreenShort && { marginTop: -60, marginBottom: -36, transform: [{ scale: 0.7 }] }}
+    >
       {POSTCARDS.map(({ paletteIndex, transform, route }) => (
         <View
           key={paletteIndex}
@@ -54,7 +61,7 @@ export function PostcardStack(): ReactElement {
             <RouteCover
               route={route}
               palette={getCoverPalette(paletteIndex)}
-              layoutName="postcard"
+              layout={COVER_LAYOUTS.postcard}
             />
           </View>
         </View>

@@ -2,13 +2,16 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { groupTrips } from "@/features/trips/groupTrips";
 import type { Trip } from "@/shared/sync/entities";
 import { useSyncRefreshControl } from "@/shared/sync/useSyncRefreshControl";
-import { FLOATING_AREA_CLEARANCE } from "@/shared/ui/FloatingArea";
+import { Button } from "@/shared/ui/Button";
+import { Card } from "@/shared/ui/Card";
+import { EmptyState } from "@/shared/ui/EmptyState";
+import { LIST_PROPS } from "@/shared/ui/listProps";
 import { SectionLabel } from "@/shared/ui/SectionLabel";
 import { useToday } from "@/shared/utils/useClock";
 
-import { groupTrips } from "./groupTrips";
 import { TripRow } from "./TripRow";
 import { UpNextCard } from "./UpNextCard";
 
@@ -19,13 +22,16 @@ function buildSectionRows(title: string, trips: Trip[]): Row[] {
   return trips.length > 0 ? [title, ...trips] : [];
 }
 
-export function TripList({ trips }: { trips: Trip[] }): ReactElement {
+type Props = { trips: Trip[]; onNewTrip: () => void };
+
+export function TripList({ trips, onNewTrip }: Props): ReactElement {
   const today = useToday();
   const refreshControl = useSyncRefreshControl();
   const { ongoing, upcoming, past, currentTrip } = groupTrips(trips, today);
 
   return (
     <FlashList
+      {...LIST_PROPS}
       data={[
         ...buildSectionRows("Ongoing", ongoing),
         ...buildSectionRows("Upcoming", upcoming),
@@ -41,16 +47,31 @@ export function TripList({ trips }: { trips: Trip[] }): ReactElement {
         )
       }
       ListHeaderComponent={
-        currentTrip && (
+        currentTrip ? (
           <View className="-mt-2 pb-2.5">
             <SectionLabel title="Up next" />
             <UpNextCard trip={currentTrip} today={today} />
           </View>
+        ) : (
+          <NextTripPrompt onNewTrip={onNewTrip} />
         )
       }
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: FLOATING_AREA_CLEARANCE }}
     />
+  );
+}
+
+/** Replaces Up next when every trip is in the past. */
+function NextTripPrompt({ onNewTrip }: Pick<Props, "onNewTrip">): ReactElement {
+  return (
+    <Card className="mb-2.5 mt-2">
+      <EmptyState
+        icon="compass-outline"
+        title="Where to next?"
+        message="Your next trip will show up here, with each day's plans."
+      >
+        <Button label="Plan a trip" onPress={onNewTrip} />
+      </EmptyState>
+    </Card>
   );
 }

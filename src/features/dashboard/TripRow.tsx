@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 
 import type { Trip } from "@/shared/sync/entities";
 import { getTripPalette } from "@/shared/theme/colors";
+import { COVER_LAYOUTS } from "@/shared/ui/cover/coverLayouts";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
 import { Text } from "@/shared/ui/Text";
 import { formatDateRange } from "@/shared/utils/formatDates";
@@ -29,11 +30,11 @@ export function TripRow({ trip, today }: Props): ReactElement {
         <RouteCover
           route={trip.destinations}
           palette={getTripPalette(trip.id)}
-          layoutName="thumbnail"
+          layout={COVER_LAYOUTS.thumbnail}
         />
       </View>
       <View className="flex-1">
-        <Text variant="sectionTitle" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <Text variant="sectionTitle" numberOfLines={2} maxFontScale={1.5}>
           {trip.name}
         </Text>
         <Text variant="secondary" color="textMuted">

@@ -1,15 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { ExpenseEditorSheet } from "@/features/budget/ExpenseEditorSheet";
 import { selectItemsByDate } from "@/features/itinerary/sortDayItems";
 import type { Trip } from "@/shared/sync/entities";
 import { useTripRecords } from "@/shared/sync/hooks";
 import { getTripPalette } from "@/shared/theme/colors";
+import { COMPACT_FONT_SCALE, useIsNarrowLayout } from "@/shared/theme/fontScale";
 import { Button } from "@/shared/ui/Button";
 import { Card } from "@/shared/ui/Card";
+import type { CoverLayout } from "@/shared/ui/cover/coverLayouts";
+import { CoverTitle } from "@/shared/ui/cover/CoverTitle";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
+import { GUTTER_WIDTH } from "@/shared/ui/listProps";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { Text } from "@/shared/ui/Text";
 import { countDays } from "@/shared/utils/dates";
@@ -19,12 +23,27 @@ import { getDayNumber, getTripState } from "@/shared/utils/tripDates";
 import { formatCountdown } from "./upNext";
 import { UpNextItems } from "./UpNextItems";
 
+const CARD_PADDING = 16;
+
+/** Fits the route above a title of two lines. */
+function createCoverLayout(width: number): CoverLayout {
+  return {
+    width,
+    height: 160,
+    routeBox: { left: width * 0.58, top: 16, right: width - 28, bottom: 80 },
+    markerRadius: 4,
+    hasTitleGradient: true,
+  };
+}
+
 type Props = { trip: Trip; today: string };
 
 export function UpNextCard({ trip, today }: Props): ReactElement {
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
   const items = useTripRecords("itineraryItem", trip.id);
+  const isNarrow = useIsNarrowLayout();
+  const cardWidth = useWindowDimensions().width - 2 * GUTTER_WIDTH;
   const isOngoing = getTripState(trip, today) === "ongoing";
   const openTrip = (): void => navigation.navigate("TripDetail", { tripId: trip.id });
 
@@ -35,15 +54,21 @@ export function UpNextCard({ trip, today }: Props): ReactElement {
         onPress={openTrip}
         className="min-h-40 justify-end px-4 pb-3 active:opacity-90"
       >
-        <RouteCover route={trip.destinations} palette={getTripPalette(trip.id)} layoutName="card" />
-        <Text variant="label" color="coverText">
+        <RouteCover
+          route={trip.destinations}
+          palette={getTripPalette(trip.id)}
+          layout={createCoverLayout(cardWidth)}
+        />
+        <Text variant="label" color="coverText" maxFontScale={COMPACT_FONT_SCALE}>
           {isOngoing
             ? `Day ${getDayNumber(trip, today)} of ${countDays(trip)}`
             : `Starts ${formatCountdown(trip, today)}`}
         </Text>
-        <Text variant="sheetTitle" color="coverText" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {trip.name}
-        </Text>
+        <CoverTitle
+          title={trip.name}
+          maxWidth={cardWidth - 2 * CARD_PADDING}
+          variants={["sheetTitle"]}
+        />
       </Pressable>
       <View className="px-4 pb-4 pt-2.5">
         {!isOngoing && (
@@ -67,7 +92,7 @@ export function UpNextCard({ trip, today }: Props): ReactElement {
           />
           <Button
             variant="secondary"
-            icon="add"
+            icon={isNarrow ? undefined : "add"}
             label="Add expense"
             onPress={() => openOverlay(<ExpenseEditorSheet trip={trip} />)}
             className="grow"

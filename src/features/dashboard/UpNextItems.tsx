@@ -48,7 +48,7 @@ export function UpNextItems({ dayItems, isToday }: Props): ReactElement {
       {hiddenCount > 0 && (
         <Text
           variant="secondaryStrong"
-          color="accent"
+          color="textMuted"
           className="py-1"
         >{`+${hiddenCount} more`}</Text>
       )}

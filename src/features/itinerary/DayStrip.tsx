@@ -161,14 +161,14 @@ function ChipText({
         variant={isCaptionEmphasized ? "captionStrong" : "caption"}
         color={isActive ? "onPrimary" : captionColor}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
+        maxFontScale={MAX_CHIP_FONT_SCALE}
       >
         {caption}
       </Text>
       <Text
         variant="bodyStrong"
         color={isActive ? "onPrimary" : "text"}
-        maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
+        maxFontScale={MAX_CHIP_FONT_SCALE}
       >
         {value}
       </Text>

@@ -118,6 +118,7 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
         label="Title"
         placeholder="What's the plan?"
         autoFocus={!item}
+        isWrapping
         returnKeyType="done"
       />
       <View className="flex-row flex-wrap gap-x-3 gap-y-4">

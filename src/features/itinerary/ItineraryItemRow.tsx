@@ -3,7 +3,8 @@ import { memo, type ReactElement } from "react";
 import { type AccessibilityActionEvent, Pressable, View } from "react-native";
 
 import { useShadowStyle } from "@/shared/theme/colors";
-import { Badge } from "@/shared/ui/Badge";
+import { useIsNarrowLayout } from "@/shared/theme/fontScale";
+import { Badge, type Tone } from "@/shared/ui/Badge";
 import { getCardRowClassName } from "@/shared/ui/Card";
 import { DragHandle } from "@/shared/ui/reorder/DragHandle";
 import { type RowDragState } from "@/shared/ui/reorder/ReorderableList";
@@ -43,15 +44,9 @@ export const ItineraryItemRow = memo(function ItineraryItemRow({
   const { focusRef, retainFocus } = useRowFocus(item.id);
   const isUnscheduled = sectionDate === null;
   const subtitle = [item.placeName, item.note?.replace(/\s+/g, " ")].filter(Boolean).join(" · ");
-  const formerDateLabel =
-    isUnscheduled && item.date !== null ? `Was ${formatShortDate(item.date)}` : null;
-  const labelParts = [
-    item.title,
-    item.time && formatTime(item.time),
-    subtitle,
-    formerDateLabel,
-    isNext && "Next",
-  ];
+  const badge = getBadge(isNext, isUnscheduled ? item.date : null);
+  const subtitleBadge = useIsNarrowLayout() ? badge : null;
+  const labelParts = [item.title, item.time && formatTime(item.time), subtitle, badge?.label];
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     retainFocus();
@@ -86,17 +81,31 @@ export const ItineraryItemRow = memo(function ItineraryItemRow({
             <Text variant="bodyStrong" numberOfLines={titleLineCount}>
               {item.title}
             </Text>
-            {subtitle !== "" && (
+            {(subtitle !== "" || subtitleBadge) && (
               <Text variant="secondary" color="textMuted" numberOfLines={1}>
+                {subtitleBadge && (
+                  <Text variant="secondaryStrong" color={subtitleBadge.tone}>
+                    {subtitleBadge.label}
+                    {subtitle && " · "}
+                  </Text>
+                )}
                 {subtitle}
               </Text>
             )}
           </View>
         </View>
-        {isNext && <Badge label="Next" />}
-        {formerDateLabel !== null && <Badge tone="warning" label={formerDateLabel} />}
+        {badge && !subtitleBadge && <Badge {...badge} />}
       </Pressable>
       <DragHandle onLongPress={startDrag} />
     </View>
   );
 });
+
+/** `formerDate` is the date of an item that is outside its trip. */
+function getBadge(
+  isNext: boolean,
+  formerDate: string | null,
+): { label: string; tone: Tone } | null {
+  if (formerDate !== null) return { label: `Was ${formatShortDate(formerDate)}`, tone: "warning" };
+  return isNext ? { label: "Next", tone: "accent" } : null;
+}

@@ -2,6 +2,7 @@ import {
   memo,
   type ReactElement,
   useCallback,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -39,8 +40,14 @@ type Props = {
   items: ItineraryItem[];
   /** The tab's height while the trip header is collapsed. */
   maxHeight: number;
-  /** Reports the list's scroll offset and the offset at which it opened. Not called during a drag. */
+  /**
+   * Reports the list's scroll offset and the offset at which it opened. It is not called during a
+   * touch, because resizing the header would move the list under the finger.
+   */
   onScroll: (offset: number, initialOffset: number) => void;
+  /** The section to open at, instead of today. */
+  initialSectionIndex: number | undefined;
+  onUnmount: (activeSectionIndex: number) => void;
 };
 
 export const ItineraryTab = memo(function ItineraryTab({
@@ -48,6 +55,8 @@ export const ItineraryTab = memo(function ItineraryTab({
   items,
   maxHeight,
   onScroll,
+  initialSectionIndex,
+  onUnmount,
 }: Props): ReactElement {
   const openOverlay = useOpenOverlay();
   const today = useToday();
@@ -71,11 +80,14 @@ export const ItineraryTab = memo(function ItineraryTab({
   const unscheduledSection = sections.at(-1)!;
   const todayIndex = dates.indexOf(today);
 
-  const [activeIndex, setActiveIndex] = useState(Math.max(todayIndex, 0));
+  const [activeIndex, setActiveIndex] = useState(initialSectionIndex ?? Math.max(todayIndex, 0));
   const activeSection = sections[activeIndex] ?? unscheduledSection;
   const [initialSection] = useState(activeSection);
   // `initialScrollIndex` alone scrolls only after the first layout, which shows a blank frame.
   useLayoutEffect(() => listRef.current?.scrollToOffset(initialSection.offset), [initialSection]);
+
+  const reportActiveIndex = useLatestCallback(() => onUnmount(activeIndex));
+  useEffect(() => reportActiveIndex, [reportActiveIndex]);
 
   const { runItemAction, handleDrop } = useItemActions(trip, items, sections);
   const openDayMenu = useOpenDayMenu(trip, items);
@@ -98,13 +110,13 @@ export const ItineraryTab = memo(function ItineraryTab({
     [today, nextItemId, runItemAction, openDayMenu, openNewItemEditor],
   );
 
-  function handleScroll(offset: number, isDragging: boolean): void {
+  function handleScroll(offset: number, isTouching: boolean): void {
     setActiveIndex(
       sections.findLastIndex(
         (section) => section.offset <= Math.max(offset, 0) + SECTION_ACTIVATION_DISTANCE,
       ),
     );
-    if (!isDragging) onScroll(offset, initialSection.offset);
+    if (!isTouching) onScroll(offset, initialSection.offset);
   }
 
   return (

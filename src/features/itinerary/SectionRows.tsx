@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
+import { COMPACT_FONT_SCALE, useIsNarrowLayout } from "@/shared/theme/fontScale";
 import { Badge } from "@/shared/ui/Badge";
 import { IconButton } from "@/shared/ui/IconButton";
 import { Text } from "@/shared/ui/Text";
@@ -22,6 +23,7 @@ export const DayHeaderRow = memo(function DayHeaderRow({
   onAddItem,
   onOpenMenu,
 }: DayHeaderProps): ReactElement {
+  const isDateHidden = useIsNarrowLayout() && isToday;
   return (
     <View
       testID="itinerary-header"
@@ -32,17 +34,20 @@ export const DayHeaderRow = memo(function DayHeaderRow({
         <Text
           role="heading"
           variant="sectionTitle"
-          maxFontSizeMultiplier={1.3}
+          maxFontScale={COMPACT_FONT_SCALE}
+          className="shrink-0"
         >{`Day ${dayNumber}`}</Text>
-        <Text
-          variant="label"
-          color="textMuted"
-          maxFontSizeMultiplier={1.3}
-          numberOfLines={2}
-          className="shrink pt-1"
-        >
-          {formatDateWithWeekday(date)}
-        </Text>
+        {!isDateHidden && (
+          <Text
+            variant="label"
+            color="textMuted"
+            maxFontScale={COMPACT_FONT_SCALE}
+            numberOfLines={2}
+            className="shrink pt-1"
+          >
+            {formatDateWithWeekday(date)}
+          </Text>
+        )}
         {isToday && <Badge label="Today" />}
       </View>
       <IconButton
@@ -74,7 +79,7 @@ export const UnscheduledHeaderRow = memo(function UnscheduledHeaderRow({
       className="justify-center pl-gutter pr-2.5 pt-1.5"
     >
       <View className="flex-row items-center justify-between">
-        <Text role="heading" variant="sectionTitle" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="sectionTitle" maxFontScale={COMPACT_FONT_SCALE}>
           Unscheduled
         </Text>
         <IconButton
@@ -89,7 +94,7 @@ export const UnscheduledHeaderRow = memo(function UnscheduledHeaderRow({
         variant="secondary"
         color="textMuted"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontScale={COMPACT_FONT_SCALE}
         className="-mt-1"
       >
         Ideas, and plans outside your dates.

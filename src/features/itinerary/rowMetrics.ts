@@ -1,7 +1,9 @@
 // Row heights are computed from the data, so that the list can open at any day without measuring.
 
 import type { ItineraryItem } from "@/shared/sync/entities";
+import { estimateTextWidth } from "@/shared/theme/estimateTextWidth";
 
+const TITLE_FONT_SIZE = 15;
 const TITLE_LINE_HEIGHT = 21;
 const SUBTITLE_LINE_HEIGHT = 18;
 const ITEM_VERTICAL_PADDING = 23;
@@ -11,7 +13,13 @@ const ITEM_HORIZONTAL_SPACE = 110;
 const FORMER_DATE_BADGE_WIDTH = 92;
 const NEXT_BADGE_WIDTH = 54;
 
-export type RowMetrics = { listWidth: number; fontScale: number; timeColumnWidth: number };
+export type RowMetrics = {
+  listWidth: number;
+  fontScale: number;
+  timeColumnWidth: number;
+  /** A narrow row puts the text of its badge in the subtitle. */
+  isNarrow: boolean;
+};
 export type ItemRowSize = { height: number; titleLineCount: number };
 
 export function calculateDayHeaderHeight({ fontScale }: RowMetrics): number {
@@ -34,15 +42,19 @@ export function calculateItemRowSize(
   { isUnscheduled, isNext }: { isUnscheduled: boolean; isNext: boolean },
   metrics: RowMetrics,
 ): ItemRowSize {
-  const { listWidth, fontScale, timeColumnWidth } = metrics;
-  const titleWidth =
+  const { listWidth, fontScale, timeColumnWidth, isNarrow } = metrics;
+  const badgeWidth =
+    (isUnscheduled && item.date !== null ? FORMER_DATE_BADGE_WIDTH : 0) +
+    (isNext ? NEXT_BADGE_WIDTH : 0);
+  const maxTitleWidth =
     listWidth -
     ITEM_HORIZONTAL_SPACE -
     (hasTimeColumn(item, isUnscheduled) ? timeColumnWidth : 0) -
-    (isUnscheduled && item.date !== null ? FORMER_DATE_BADGE_WIDTH : 0) -
-    (isNext ? NEXT_BADGE_WIDTH : 0);
-  const titleLineCount = estimateTitleWidth(item.title) * fontScale > titleWidth ? 2 : 1;
-  const subtitleHeight = item.placeName || item.note ? SUBTITLE_LINE_HEIGHT : 0;
+    (isNarrow ? 0 : badgeWidth);
+  const titleWidth = estimateTextWidth(item.title, "sans", TITLE_FONT_SIZE * fontScale);
+  const titleLineCount = titleWidth > maxTitleWidth ? 2 : 1;
+  const hasSubtitle = item.placeName || item.note || (isNarrow && badgeWidth > 0);
+  const subtitleHeight = hasSubtitle ? SUBTITLE_LINE_HEIGHT : 0;
   const textHeight = (titleLineCount * TITLE_LINE_HEIGHT + subtitleHeight) * fontScale;
   return {
     titleLineCount,
@@ -52,17 +64,4 @@ export function calculateItemRowSize(
 
 export function hasTimeColumn(item: ItineraryItem, isUnscheduled: boolean): boolean {
   return !isUnscheduled || item.time !== null;
-}
-
-/** Uses mean glyph widths of the title font. */
-function estimateTitleWidth(title: string): number {
-  let width = 0;
-  for (const character of title) {
-    if (character === " ") width += 3;
-    else if (character >= "A" && character <= "Z") width += 10;
-    // Chinese, Japanese, Korean and emoji.
-    else if (character >= "\u2600") width += 16;
-    else width += 8.2;
-  }
-  return width;
 }

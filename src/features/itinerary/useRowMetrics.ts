@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { useFontScale } from "@/shared/theme/typography";
+import { useFontScale, useIsNarrowLayout } from "@/shared/theme/fontScale";
 import { formatTime } from "@/shared/utils/formatDates";
 
 import type { RowMetrics } from "./rowMetrics";
@@ -13,12 +13,14 @@ const LONGEST_TIME_LENGTH = formatTime("22:00").length;
 export function useRowMetrics(): RowMetrics {
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
+  const isNarrow = useIsNarrowLayout();
   return useMemo(
     () => ({
       listWidth: width,
       fontScale,
+      isNarrow,
       timeColumnWidth: LONGEST_TIME_LENGTH * MONO_CHARACTER_WIDTH * fontScale + TIME_COLUMN_GAP,
     }),
-    [width, fontScale],
+    [width, fontScale, isNarrow],
   );
 }

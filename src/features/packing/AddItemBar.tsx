@@ -26,7 +26,6 @@ export function AddItemBar({ category, onCategoryChange, onAdd }: Props): ReactE
   const openOverlay = useOpenOverlay();
   const inputRef = useRef<NativeTextInput>(null);
   const [text, setText] = useState("");
-  const [error, setError] = useState<string>();
   const bottomInset = useSafeAreaInsets().bottom;
   // This value is negative while the keyboard is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
@@ -35,14 +34,14 @@ export function AddItemBar({ category, onCategoryChange, onAdd }: Props): ReactE
   }));
   const { icon, label } = PACKING_CATEGORIES[category];
 
+  const { data: name, error } = packingNameSchema.safeParse(text);
+  const errorMessage = text.trim() === "" ? undefined : error?.issues[0]?.message;
+
   async function submitItem(): Promise<void> {
     inputRef.current?.focus();
-    if (text.trim() === "") return;
-    const result = packingNameSchema.safeParse(text);
-    setError(result.error?.issues[0]?.message);
-    if (!result.success) return;
+    if (name === undefined) return;
     setText("");
-    if (!(await onAdd(result.data))) setText(text);
+    if (!(await onAdd(name))) setText(text);
   }
 
   function openCategoryMenu(): void {
@@ -58,7 +57,7 @@ export function AddItemBar({ category, onCategoryChange, onAdd }: Props): ReactE
   return (
     <View className="border-t border-border bg-surface">
       <View className="gap-1.5 px-gutter py-3">
-        <FieldError message={error} />
+        <FieldError message={errorMessage} />
         <View className="flex-row items-center gap-2">
           <View className="min-h-control flex-1 flex-row rounded-input border border-border-strong">
             <Pressable

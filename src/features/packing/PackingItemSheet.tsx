@@ -5,7 +5,7 @@ import { useController, useForm } from "react-hook-form";
 import type { PackingItem } from "@/shared/sync/entities";
 import { pickChangedFields } from "@/shared/sync/recordChanges";
 import { useCommitChanges } from "@/shared/sync/useCommitChanges";
-import { CategoryPicker } from "@/shared/ui/Chip";
+import { CategoryPicker } from "@/shared/ui/CategoryChips";
 import { FormButtons } from "@/shared/ui/form/FormButtons";
 import { TextField } from "@/shared/ui/form/TextField";
 import { IconButton } from "@/shared/ui/IconButton";

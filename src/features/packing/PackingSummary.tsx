@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
-import { useFontScale } from "@/shared/theme/typography";
+import { useIsNarrowLayout } from "@/shared/theme/fontScale";
 import { Button } from "@/shared/ui/Button";
 import { IconButton } from "@/shared/ui/IconButton";
 import { ProgressBar } from "@/shared/ui/ProgressBar";
@@ -9,13 +9,11 @@ import { Text } from "@/shared/ui/Text";
 
 import { formatProgress, type PackingProgress } from "./packingProgress";
 
-/** On a narrower screen, "Copy from trip" is only in the menu. */
-const MIN_WIDTH_FOR_COPY_BUTTON = 375;
-
 type Props = { progress: PackingProgress; onCopy: () => void; onOpenMenu: () => void };
 
 export function PackingSummary({ progress, onCopy, onOpenMenu }: Props): ReactElement {
-  const hasCopyButton = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_COPY_BUTTON;
+  // "Copy from trip" is also in the menu.
+  const hasCopyButton = !useIsNarrowLayout();
   const hasItems = progress.itemCount > 0;
   return (
     <View className="gap-1 pt-2.5">

@@ -5,7 +5,7 @@ import type { PackingItem, Trip } from "@/shared/sync/entities";
 import { useCommitChanges } from "@/shared/sync/useCommitChanges";
 import { useSyncRefreshControl } from "@/shared/sync/useSyncRefreshControl";
 import { Button } from "@/shared/ui/Button";
-import { CategoryFilter } from "@/shared/ui/Chip";
+import { CategoryFilter } from "@/shared/ui/CategoryChips";
 import { EmptyState } from "@/shared/ui/EmptyState";
 import { FloatingArea } from "@/shared/ui/FloatingArea";
 import {

@@ -1,5 +1,5 @@
 import type { PackingItem } from "@/shared/sync/entities";
-import type { CategoryOptions } from "@/shared/ui/Chip";
+import type { CategoryOptions } from "@/shared/ui/CategoryChips";
 
 export type PackingCategory = PackingItem["category"];
 

@@ -7,6 +7,7 @@ import { ListCard } from "@/shared/ui/Card";
 import type { IconName } from "@/shared/ui/Icon";
 import { CloseButton } from "@/shared/ui/IconButton";
 import { IconTile } from "@/shared/ui/IconTile";
+import { GUTTER_WIDTH } from "@/shared/ui/listProps";
 import { ListRow } from "@/shared/ui/ListRow";
 import { Screen } from "@/shared/ui/Screen";
 import { SectionLabel } from "@/shared/ui/SectionLabel";
@@ -66,7 +67,10 @@ export function PrivacyScreen(): ReactElement {
   return (
     <Screen title="Privacy" headerAccessory={<CloseButton onPress={navigation.goBack} />}>
       <ScrollView
-        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: insets.bottom + 24 }}
+        contentContainerStyle={{
+          paddingHorizontal: GUTTER_WIDTH,
+          paddingBottom: insets.bottom + 24,
+        }}
       >
         <SectionLabel title="What Daypack stores" />
         <ListCard className="mb-3">

@@ -1,13 +1,11 @@
 import { clsx } from "clsx";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
 
 import { type ColorName, useShadowStyle, useThemeColors } from "@/shared/theme/colors";
+import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
 import { Icon, type IconName } from "@/shared/ui/Icon";
 import { Text } from "@/shared/ui/Text";
-
-/** Controls that float over the map must leave most of it visible. */
-const MAX_CONTROL_FONT_SCALE = 1.3;
 
 type SearchButtonProps = { placeName: string | undefined; onPress: () => void };
 
@@ -42,7 +40,19 @@ type MapButtonProps = {
   isLoading?: boolean;
 };
 
-/** A button that is opaque even when disabled, and narrow enough for three in a row. */
+/** One opaque bar, so that no list text shows between its buttons. */
+export function MapToolbar({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View
+      style={useShadowStyle()}
+      className="w-full max-w-[330px] flex-row flex-wrap self-center rounded-sheet border border-border-strong bg-surface p-1"
+    >
+      {children}
+    </View>
+  );
+}
+
+/** A button for `MapToolbar`, narrow enough for three in a row. */
 export function MapButton({
   label,
   icon,
@@ -60,27 +70,20 @@ export function MapButton({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={useShadowStyle()}
       className={clsx(
-        "min-h-12 grow justify-center rounded-full border px-2.5",
-        isPrimary
-          ? "border-primary bg-primary active:opacity-80"
-          : "bg-surface active:bg-surface-muted",
-        !isPrimary && (isDisabled ? "border-border" : "border-border-strong"),
+        "min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full px-2.5 active:opacity-70",
+        isPrimary ? "bg-primary" : "bg-surface",
+        isDisabled && "opacity-40",
       )}
     >
-      <View
-        className={clsx("flex-row items-center justify-center gap-1.5", isDisabled && "opacity-40")}
-      >
-        {isLoading ? (
-          <ActivityIndicator color={colors[color]} aria-hidden />
-        ) : (
-          <Icon name={icon} color={color} />
-        )}
-        <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {label}
-        </Text>
-      </View>
+      {isLoading ? (
+        <ActivityIndicator color={colors[color]} aria-hidden />
+      ) : (
+        <Icon name={icon} color={color} />
+      )}
+      <Text variant="bodyStrong" color={color} maxFontScale={COMPACT_FONT_SCALE}>
+        {label}
+      </Text>
     </Pressable>
   );
 }
@@ -89,11 +92,7 @@ export function MapButton({
 export function MapCaption({ text }: { text: string }): ReactElement {
   return (
     <View className="shrink rounded-full border border-border bg-surface px-3 py-1">
-      <Text
-        variant="captionStrong"
-        color="textMuted"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <Text variant="captionStrong" color="textMuted" maxFontScale={COMPACT_FONT_SCALE}>
         {text}
       </Text>
     </View>

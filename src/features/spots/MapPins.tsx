@@ -31,7 +31,7 @@ export function SpotPin({ spot }: { spot: Spot }): ReactElement {
 export function ClusterPin({ spotCount }: { spotCount: number }): ReactElement {
   return (
     <Pin colorClassName="bg-primary" sizeClassName="h-9 w-9">
-      <Text variant="secondaryStrong" color="onPrimary" allowFontScaling={false}>
+      <Text variant="secondaryStrong" color="onPrimary" maxFontScale={1}>
         {spotCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : spotCount}
       </Text>
     </Pin>

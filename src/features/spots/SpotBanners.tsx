@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { SignInAgainBanner } from "@/features/syncStatus/SignInAgainBanner";
 import { hasErrorCode } from "@/shared/api/ApiError";
 import type { LocationFailure } from "@/shared/device/DeviceServices";
 import { useRuntime } from "@/shared/RuntimeContext";
@@ -40,14 +40,11 @@ export function MapFailureBanner(): ReactElement {
 type RefreshErrorBannerProps = { error: Error; onRetry: () => void };
 
 export function RefreshErrorBanner({ error, onRetry }: RefreshErrorBannerProps): ReactElement {
-  const navigation = useNavigation();
   if (hasErrorCode(error, "invalid_session")) {
     return (
-      <Banner
-        tone="warning"
-        icon="key-outline"
+      <SignInAgainBanner
         message="Sign in again to load new spots."
-        action={{ label: "Sign in", onPress: () => navigation.navigate("SignInAgain") }}
+
         className="mx-gutter"
       />
     );

@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { Keyboard } from "react-native";
 
 import type { Spot } from "@/shared/api/types";
 import { Banner } from "@/shared/ui/Banner";
@@ -46,11 +45,9 @@ export function SpotEditorSheet({
     onSaved(savedSpot);
   });
 
-  function submitForm(): void {
-    // The keyboard would cover an error under Position, which cannot take focus.
-    Keyboard.dismiss();
-    void handleSubmit(({ position, ...fields }) => saveSpot({ ...fields, ...position }))();
-  }
+  const submitForm = handleSubmit(({ position, ...fields }) =>
+    saveSpot({ ...fields, ...position }),
+  );
 
   const footer = (
     <>

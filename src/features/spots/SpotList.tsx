@@ -1,13 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
 import type { Spot } from "@/shared/api/types";
 import { EmptyState } from "@/shared/ui/EmptyState";
-import { FLOATING_AREA_CLEARANCE } from "@/shared/ui/FloatingArea";
 import { SectionLabel } from "@/shared/ui/SectionLabel";
 import { SkeletonRows } from "@/shared/ui/SkeletonRows";
 import { useRefreshControl } from "@/shared/ui/useRefreshControl";
+import { VirtualizedCard } from "@/shared/ui/VirtualizedCard";
 import { calculateDistanceMetres, type Position } from "@/shared/utils/geo";
 
 import type { EmptyAreaDescription } from "./describeEmptyArea";
@@ -39,24 +38,15 @@ export function SpotList({ spotsState, center, emptyArea, onOpenSpot }: Props): 
   }
 
   return (
-    <FlashList
-      data={rows}
+    <VirtualizedCard
+      items={rows}
       keyExtractor={({ spot }) => spot.id}
-      renderItem={({ item: row, index }) => (
-        <SpotRow
-          {...row}
-          isFirst={index === 0}
-          isLast={index === rows.length - 1}
-          onPress={() => onOpenSpot(row.spot)}
-        />
-      )}
+      renderItem={(row) => <SpotRow {...row} onPress={() => onOpenSpot(row.spot)} />}
       ListHeaderComponent={
         <View>{(rows.length > 0 || isLoading) && <SectionLabel title="Nearest first" />}</View>
       }
       ListEmptyComponent={renderEmptyList()}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: FLOATING_AREA_CLEARANCE }}
     />
   );
 }

@@ -15,7 +15,7 @@ import { ClusterPin, DevicePositionPin, SpotPin } from "./MapPins";
 import { formatSpotSummary, SPOT_CATEGORIES } from "./spotLabels";
 
 /** The height of the floating buttons, with their margin. */
-const CONTROLS_HEIGHT = 68;
+const CONTROLS_HEIGHT = 74;
 
 type Props = Pick<MapViewProps, "onLongPress" | "onLoadFailure"> & {
   spots: Spot[];

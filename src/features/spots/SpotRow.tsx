@@ -4,7 +4,6 @@ import { Pressable, View } from "react-native";
 
 import type { Spot } from "@/shared/api/types";
 import { Badge } from "@/shared/ui/Badge";
-import { type CardRowPosition, getCardRowClassName } from "@/shared/ui/Card";
 import { Icon } from "@/shared/ui/Icon";
 import { IconTile } from "@/shared/ui/IconTile";
 import { Text } from "@/shared/ui/Text";
@@ -12,9 +11,9 @@ import { formatCount } from "@/shared/utils/text";
 
 import { formatSpotSummary, SPOT_CATEGORIES } from "./spotLabels";
 
-type Props = CardRowPosition & { spot: Spot; distanceMetres: number; onPress: () => void };
+type Props = { spot: Spot; distanceMetres: number; onPress: () => void };
 
-export function SpotRow({ spot, distanceMetres, onPress, ...rowPosition }: Props): ReactElement {
+export function SpotRow({ spot, distanceMetres, onPress }: Props): ReactElement {
   const summary = formatSpotSummary(spot, distanceMetres);
   const isHidden = spot.status === "hidden";
   const voteColor = spot.hasVoted ? "accent" : "textMuted";
@@ -32,10 +31,7 @@ export function SpotRow({ spot, distanceMetres, onPress, ...rowPosition }: Props
       aria-label={label}
       testID="spot-row"
       onPress={() => onPress()}
-      className={clsx(
-        "min-h-16 flex-row items-center gap-3 px-4 py-2.5 active:bg-surface-muted",
-        getCardRowClassName(rowPosition),
-      )}
+      className="min-h-16 flex-row items-center gap-3 px-4 py-2.5 active:bg-surface-muted"
     >
       <IconTile name={SPOT_CATEGORIES[spot.category].icon} />
       <View className="flex-1 items-start">

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Destination, Spot, SpotCategory } from "@/shared/api/types";
 import { useRuntime } from "@/shared/RuntimeContext";
 import { Badge } from "@/shared/ui/Badge";
-import { CategoryFilter } from "@/shared/ui/Chip";
+import { CategoryFilter } from "@/shared/ui/CategoryChips";
 import { FloatingArea } from "@/shared/ui/FloatingArea";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { Screen } from "@/shared/ui/Screen";
@@ -14,7 +14,7 @@ import { useShowToast } from "@/shared/ui/Toast";
 import { isInRegion, type Position } from "@/shared/utils/geo";
 
 import { describeEmptyArea } from "./describeEmptyArea";
-import { MapButton, MapCaption, SearchButton } from "./MapControls";
+import { MapButton, MapCaption, MapToolbar, SearchButton } from "./MapControls";
 import { LocationBanner, MapFailureBanner, RefreshErrorBanner } from "./SpotBanners";
 import { SpotDetailSheet } from "./SpotDetailSheet";
 import { SpotEditorSheet } from "./SpotEditorSheet";
@@ -144,10 +144,7 @@ function SpotBrowser({ destinations }: { destinations: Destination[] }): ReactEl
         </Screen>
       )}
       <FloatingArea>
-        <View
-          className="w-full max-w-[330px] flex-row flex-wrap gap-2 self-center"
-          style={styles.touchTransparent}
-        >
+        <MapToolbar>
           {view === "map" ? (
             <MapButton isPrimary label="List" icon="list" onPress={() => setView("list")} />
           ) : (
@@ -165,7 +162,7 @@ function SpotBrowser({ destinations }: { destinations: Destination[] }): ReactEl
             isDisabled={isOffline}
             onPress={() => openEditor(null)}
           />
-        </View>
+        </MapToolbar>
       </FloatingArea>
     </View>
   );

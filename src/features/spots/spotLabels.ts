@@ -1,5 +1,5 @@
 import type { Spot, SpotCategory } from "@/shared/api/types";
-import type { CategoryOptions } from "@/shared/ui/Chip";
+import type { CategoryOptions } from "@/shared/ui/CategoryChips";
 import { formatDistance } from "@/shared/utils/formatGeo";
 
 export const SPOT_CATEGORIES: CategoryOptions<SpotCategory> = {

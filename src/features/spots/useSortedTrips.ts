@@ -1,4 +1,4 @@
-import { groupTrips } from "@/features/dashboard/groupTrips";
+import { groupTrips } from "@/features/trips/groupTrips";
 import type { Trip } from "@/shared/sync/entities";
 import { useTrips } from "@/shared/sync/hooks";
 import { useToday } from "@/shared/utils/useClock";

@@ -1,15 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { useRuntime } from "@/shared/RuntimeContext";
 import { useSyncStatus } from "@/shared/sync/hooks";
 import { Banner } from "@/shared/ui/Banner";
 
+import { SignInAgainBanner } from "./SignInAgainBanner";
+
 const MARGIN_CLASS_NAME = "mx-gutter my-2";
 
 /** Shows a sync problem that needs the traveller's action, if there is one. */
 export function SyncBanner(): ReactElement | null {
-  const navigation = useNavigation();
   const { syncEngine } = useRuntime();
   const failure = useSyncStatus((status) => status.failure);
   const isStalled = useSyncStatus((status) => status.isStalled);
@@ -21,11 +21,9 @@ export function SyncBanner(): ReactElement | null {
 
   if (failure === "unauthorized") {
     return (
-      <Banner
-        tone="warning"
-        icon="key-outline"
+      <SignInAgainBanner
         message="Sign in again to keep syncing."
-        action={{ label: "Sign in", onPress: () => navigation.navigate("SignInAgain") }}
+
         className={MARGIN_CLASS_NAME}
       />
     );

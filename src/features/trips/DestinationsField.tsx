@@ -6,9 +6,10 @@ import { createPlaceRegion } from "@/features/places/createPlaceRegion";
 import { PlaceSearchSheet, type SelectedPlace } from "@/features/places/PlaceSearchSheet";
 import type { Destination } from "@/shared/api/types";
 import type { CoverPalette } from "@/shared/theme/colors";
-import { useFontScale } from "@/shared/theme/typography";
+import { useFontScale } from "@/shared/theme/fontScale";
 import { Button } from "@/shared/ui/Button";
 import { Card } from "@/shared/ui/Card";
+import { COVER_LAYOUTS } from "@/shared/ui/cover/coverLayouts";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { ReorderableList } from "@/shared/ui/reorder/ReorderableList";
@@ -54,7 +55,7 @@ export function DestinationsField({ destinations, palette, onChange }: Props): R
   return (
     <Card>
       <View className="h-[124px]">
-        <RouteCover route={destinations} palette={palette} layoutName="editor" />
+        <RouteCover route={destinations} palette={palette} layout={COVER_LAYOUTS.editor} />
       </View>
       <ReorderableList
         isNested

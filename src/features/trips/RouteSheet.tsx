@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { Trip } from "@/shared/sync/entities";
 import { getTripPalette } from "@/shared/theme/colors";
 import { ListCard } from "@/shared/ui/Card";
+import { COVER_LAYOUTS } from "@/shared/ui/cover/coverLayouts";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
 import { Sheet } from "@/shared/ui/overlay/Sheet";
 import { ScrollBody } from "@/shared/ui/ScrollBody";
@@ -19,7 +20,7 @@ export function RouteSheet({ trip }: { trip: Trip }): ReactElement {
             <RouteCover
               route={trip.destinations}
               palette={getTripPalette(trip.id)}
-              layoutName="editor"
+              layout={COVER_LAYOUTS.editor}
             />
           </View>
           {trip.destinations.map((destination, index) => (

@@ -38,6 +38,8 @@ export function TripDetailScreen({
     COLLAPSED_HEADER_HEIGHT -
     TRIP_TAB_BAR_HEIGHT;
   const [isHeaderCollapsed, setIsHeaderCollapsed] = useState(false);
+  // Itinerary unmounts while another tab is open, and returns to this section.
+  const [lastSectionIndex, setLastSectionIndex] = useState<number>();
 
   useEffect(() => {
     if (!shouldAskForRates || !trip) return;
@@ -70,6 +72,8 @@ export function TripDetailScreen({
           items={itineraryItems}
           maxHeight={maxTabHeight}
           onScroll={handleScroll}
+          initialSectionIndex={lastSectionIndex}
+          onUnmount={setLastSectionIndex}
         />
       )}
       {tab === "Packing" && packingItems && <PackingTab trip={trip} items={packingItems} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { type UseFormReturn, useFormState, useWatch } from "react-hook-form";
+import { useController, type UseFormReturn, useFormState, useWatch } from "react-hook-form";
 
 import type { Destination } from "@/shared/api/types";
 import { getTripPalette } from "@/shared/theme/colors";
@@ -54,34 +54,41 @@ export function RouteFields({ form, tripId }: Props & { tripId: string }): React
   );
 }
 
-export function DateFields({ form }: Props): ReactElement {
-  const { control, setValue } = form;
-  const { errors } = useFormState({ control });
-  const [startDate, endDate] = useWatch({ control, name: ["startDate", "endDate"] });
+export function DateFields({ form: { control } }: Props): ReactElement {
   const openOverlay = useOpenOverlay();
   const today = useToday();
-  const range = { startDate, endDate };
-  // A range error is shown as soon as it exists, and a missing date only after Save.
-  const messages = {
-    startDate: errors.startDate?.message,
-    endDate: endDate === "" ? errors.endDate?.message : getDateRangeError(startDate, endDate),
-  };
+  const { field: startField, fieldState: startState } = useController({
+    control,
+    name: "startDate",
+  });
+  const { field: endField, fieldState: endState } = useController({ control, name: "endDate" });
+  const startDate = startField.value;
+  const endDate = endField.value;
 
-  function renderField(name: "startDate" | "endDate", label: string): ReactElement {
+  const startError = startState.error?.message;
+  // A range error is shown as soon as it exists, and a missing date only after Save.
+  const endError = endDate === "" ? endState.error?.message : getDateRangeError(startDate, endDate);
+
+  function renderField(
+    label: string,
+    { ref, value, onChange }: typeof startField | typeof endField,
+    error: string | undefined,
+  ): ReactElement {
     const calendar = (
       <DateSheet
         title={label}
-        selectedDate={range[name] || null}
+        selectedDate={value || null}
         referenceDate={startDate || endDate || null}
         highlightedRange={{ startDate: startDate || endDate, endDate: endDate || startDate }}
-        onSelect={(date) => setValue(name, date, { shouldDirty: true, shouldValidate: true })}
+        onSelect={onChange}
       />
     );
     return (
       <PickerField
+        ref={ref}
         label={label}
-        value={range[name] ? formatDate(range[name], today) : null}
-        isInvalid={messages[name] !== undefined}
+        value={value ? formatDate(value, today) : null}
+        isInvalid={error !== undefined}
         onPress={() => openOverlay(calendar)}
         className="flex-1"
       />
@@ -89,9 +96,9 @@ export function DateFields({ form }: Props): ReactElement {
   }
 
   return (
-    <FieldRow error={messages.startDate ?? messages.endDate}>
-      {renderField("startDate", "Start date")}
-      {renderField("endDate", "End date")}
+    <FieldRow error={startError ?? endError}>
+      {renderField("Start date", startField, startError)}
+      {renderField("End date", endField, endError)}
     </FieldRow>
   );
 }

@@ -11,8 +11,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Trip } from "@/shared/sync/entities";
 import { getTripPalette } from "@/shared/theme/colors";
+import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
+import type { CoverLayout } from "@/shared/ui/cover/coverLayouts";
+import { CoverTitle } from "@/shared/ui/cover/CoverTitle";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
 import { IconButton } from "@/shared/ui/IconButton";
+import { GUTTER_WIDTH } from "@/shared/ui/listProps";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { Text } from "@/shared/ui/Text";
 import { countDays } from "@/shared/utils/dates";
@@ -26,13 +30,29 @@ import { RouteSheet } from "./RouteSheet";
 /** Heights below the status bar. */
 export const COLLAPSED_HEADER_HEIGHT = 56;
 const EXPANDED_HEADER_HEIGHT = 180;
-const LARGE_TITLE_CHARACTER_WIDTH = 18.5;
+
+/** Fits the route between the status bar, the Edit button and the title. */
+function createCoverLayout(width: number, statusBarHeight: number): CoverLayout {
+  return {
+    width,
+    height: statusBarHeight + EXPANDED_HEADER_HEIGHT,
+    routeBox: {
+      left: width * 0.4,
+      top: statusBarHeight + 6,
+      right: width - 76,
+      bottom: statusBarHeight + 68,
+    },
+    markerRadius: 4,
+    hasTitleGradient: true,
+  };
+}
 
 type Props = { trip: Trip; isCollapsed: boolean };
 
 export function TripHeader({ trip, isCollapsed }: Props): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const palette = getTripPalette(trip.id);
   const collapseProgress = useDerivedValue(() =>
     withTiming(isCollapsed ? 1 : 0, { duration: 200 }),
@@ -51,8 +71,12 @@ export function TripHeader({ trip, isCollapsed }: Props): ReactElement {
   return (
     <Animated.View style={[styles.header, { backgroundColor: palette.water }, heightStyle]}>
       <Animated.View style={[styles.cover, { height: top + EXPANDED_HEADER_HEIGHT }, coverStyle]}>
-        <RouteCover route={trip.destinations} palette={palette} layoutName="header" />
-        {!isCollapsed && <CoverTitle trip={trip} />}
+        <RouteCover
+          route={trip.destinations}
+          palette={palette}
+          layout={createCoverLayout(width, top)}
+        />
+        {!isCollapsed && <CoverText trip={trip} />}
       </Animated.View>
       <View
         className="flex-row items-center justify-between gap-2 px-3.5"
@@ -71,7 +95,7 @@ export function TripHeader({ trip, isCollapsed }: Props): ReactElement {
             variant="sectionTitle"
             color="coverText"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontScale={COMPACT_FONT_SCALE}
             className="flex-1 text-center"
           >
             {trip.name}
@@ -89,11 +113,11 @@ export function TripHeader({ trip, isCollapsed }: Props): ReactElement {
   );
 }
 
-function CoverTitle({ trip }: { trip: Trip }): ReactElement {
+function CoverText({ trip }: { trip: Trip }): ReactElement {
   const openOverlay = useOpenOverlay();
   const today = useToday();
-  const isLongName = trip.name.length * LARGE_TITLE_CHARACTER_WIDTH > useWindowDimensions().width;
-  const textProps = { color: "coverText", numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
+  const { width } = useWindowDimensions();
+  const textProps = { color: "coverText", numberOfLines: 1, maxFontScale: 1.15 } as const;
   return (
     <View className="px-gutter pb-3.5">
       <Text
@@ -101,14 +125,12 @@ function CoverTitle({ trip }: { trip: Trip }): ReactElement {
         variant="label"
         style={{ letterSpacing: 0.4 }}
       >{`${formatDateRange(trip, today)} · ${formatCount(countDays(trip), "day")}`}</Text>
-      <Text
-        {...textProps}
+      <CoverTitle
         role="heading"
-        variant={isLongName ? "sectionTitle" : "screenTitle"}
-        numberOfLines={isLongName ? 2 : 1}
-      >
-        {trip.name}
-      </Text>
+        title={trip.name}
+        maxWidth={width - 2 * GUTTER_WIDTH}
+        variants={["screenTitle", "sheetTitle"]}
+      />
       {trip.destinations.length > 0 && (
         <Pressable
           role="button"

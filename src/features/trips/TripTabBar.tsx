@@ -39,7 +39,7 @@ export function TripTabBar({
             <Text
               variant={isActive ? "bodyStrong" : "body"}
               color={isActive ? "text" : "textMuted"}
-              maxFontSizeMultiplier={1.4}
+              maxFontScale={1.4}
             >
               {tab}
             </Text>

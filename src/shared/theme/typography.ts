@@ -3,7 +3,7 @@ import { CormorantGaramond_600SemiBold } from "@expo-google-fonts/cormorant-gara
 import { JetBrainsMono_500Medium } from "@expo-google-fonts/jetbrains-mono/500Medium";
 import { Manrope_500Medium } from "@expo-google-fonts/manrope/500Medium";
 import { Manrope_700Bold } from "@expo-google-fonts/manrope/700Bold";
-import { type TextStyle, useWindowDimensions } from "react-native";
+import { type TextStyle } from "react-native";
 
 export const FONT_FILES = {
   CormorantGaramond_500Medium_Italic,
@@ -12,9 +12,6 @@ export const FONT_FILES = {
   Manrope_500Medium,
   Manrope_700Bold,
 };
-
-/** The largest factor by which the system's text size setting enlarges text. */
-export const MAX_FONT_SCALE = 2;
 
 // Without lining numerals, Cormorant draws "Day 1" as "Day I".
 const SERIF: TextStyle = {
@@ -26,15 +23,22 @@ const SANS: TextStyle = { fontFamily: "Manrope_500Medium" };
 const SANS_BOLD: TextStyle = { fontFamily: "Manrope_700Bold" };
 const MONO: TextStyle = { fontFamily: "JetBrainsMono_500Medium" };
 
+/** Thai and Vietnamese marks rise above a title's line, and a text view clips to its padding. */
+function createTitleStyle(fontSize: number, lineHeight: number): TextStyle & { fontSize: number } {
+  const paddingTop = Math.round(fontSize * 0.25);
+  return { ...SERIF, fontSize, lineHeight, paddingTop, marginTop: -paddingTop };
+}
+
 export const TEXT_STYLES = {
   display: { ...SERIF, fontSize: 52, lineHeight: 58 },
-  screenTitle: { ...SERIF, fontSize: 38, lineHeight: 44 },
-  sheetTitle: { ...SERIF, fontSize: 29, lineHeight: 34 },
-  sectionTitle: { ...SERIF, fontSize: 24, lineHeight: 28 },
+  screenTitle: createTitleStyle(38, 44),
+  sheetTitle: createTitleStyle(29, 34),
+  sectionTitle: createTitleStyle(24, 28),
   tagline: { ...SERIF_ITALIC, fontSize: 24, lineHeight: 28 },
   body: { ...SANS, fontSize: 15, lineHeight: 21 },
   bodyStrong: { ...SANS_BOLD, fontSize: 15, lineHeight: 21 },
   input: { ...SANS, fontSize: 16 },
+  amountInput: { ...SERIF, fontSize: 38, minHeight: 72 },
   secondary: { ...SANS, fontSize: 13, lineHeight: 18 },
   secondaryStrong: { ...SANS_BOLD, fontSize: 13, lineHeight: 18 },
   caption: { ...SANS, fontSize: 12, lineHeight: 16 },
@@ -44,8 +48,3 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
-
-/** The factor to apply to a fixed size that must contain text. */
-export function useFontScale(): number {
-  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
-}

@@ -2,6 +2,8 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
+
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -25,7 +27,7 @@ export function Badge({ label, tone = "accent", icon }: Props): ReactElement {
       )}
     >
       {icon && <Icon name={icon} size={15} color={tone} />}
-      <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={1.3}>
+      <Text variant="captionStrong" color={tone} maxFontScale={COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </View>

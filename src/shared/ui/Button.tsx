@@ -3,15 +3,16 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
 
 import { type ColorName, useThemeColors } from "@/shared/theme/colors";
+import { useIsNarrowLayout } from "@/shared/theme/fontScale";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
 const VARIANTS = {
-  primary: { className: "min-h-control bg-primary px-5", color: "onPrimary" },
-  secondary: { className: "min-h-control border border-border-strong px-5", color: "text" },
-  danger: { className: "min-h-control border border-border-strong px-5", color: "danger" },
-  link: { className: "min-h-11 px-2", color: "accent" },
+  primary: { className: "min-h-control bg-primary", color: "onPrimary" },
+  secondary: { className: "min-h-control border border-border-strong", color: "text" },
+  danger: { className: "min-h-control border border-border-strong", color: "danger" },
+  link: { className: "min-h-11", color: "accent" },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
 export type ButtonVariant = keyof typeof VARIANTS;
@@ -37,6 +38,7 @@ export function Button({
 }: Props): ReactElement {
   const colors = useThemeColors();
   const { color, className: variantClassName } = VARIANTS[variant];
+  const pillPaddingClassName = useIsNarrowLayout() ? "px-3" : "px-5";
   return (
     <Pressable
       role="button"
@@ -47,6 +49,7 @@ export function Button({
       className={clsx(
         "flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-70",
         variantClassName,
+        variant === "link" ? "px-2" : pillPaddingClassName,
         isDisabled && "opacity-40",
         className,
       )}

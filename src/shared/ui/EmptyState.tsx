@@ -16,13 +16,13 @@ type Props = {
 export function EmptyState({ title, message, icon, illustration, children }: Props): ReactElement {
   return (
     <View className="items-center px-gutter py-8">
-      {illustration}
+      {illustration && <View className="mb-4">{illustration}</View>}
       {icon && (
-        <View className="h-16 w-16 items-center justify-center rounded-full bg-accent-subtle">
+        <View className="mb-4 h-16 w-16 items-center justify-center rounded-full bg-accent-subtle">
           <Icon name={icon} size={28} color="accent" />
         </View>
       )}
-      <Text role="heading" variant="sheetTitle" className="mt-4 text-center">
+      <Text role="heading" variant="sheetTitle" className="text-center">
         {title}
       </Text>
       <Text color="textMuted" className="mt-2 max-w-[310px] text-center">

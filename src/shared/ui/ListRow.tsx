@@ -36,7 +36,7 @@ export function ListRow({
       className="min-h-14 flex-row items-center gap-3 px-4 py-2.5 active:bg-surface-muted"
     >
       {icon && <Icon name={icon} size={22} color={color} />}
-      <View className="shrink grow">
+      <View className={value ? "max-w-[60%]" : "flex-1"}>
         <Text variant={subtitle ? "bodyStrong" : "body"} color={color}>
           {title}
         </Text>
@@ -47,7 +47,7 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text color="textMuted" numberOfLines={1} className="max-w-[55%] shrink-[100]">
+        <Text color="textMuted" numberOfLines={1} className="flex-1 text-right">
           {value}
         </Text>
       ) : null}

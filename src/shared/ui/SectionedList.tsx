@@ -10,7 +10,7 @@ import {
 import { View } from "react-native";
 
 import { type CardRowPosition, getCardRowClassName } from "./Card";
-import { FLOATING_AREA_CLEARANCE } from "./FloatingArea";
+import { LIST_PROPS } from "./listProps";
 import { Text } from "./Text";
 
 export type ListSection<Key, Item> = { key: Key; items: Item[] };
@@ -62,16 +62,13 @@ export function SectionedList<Key extends string, Item extends { id: string }>({
 
   return (
     <FlashList
+      {...LIST_PROPS}
       {...listProps}
       ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={(row) => row.type}
       renderItem={renderRow}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: FLOATING_AREA_CLEARANCE }}
     />
   );
 }

@@ -1,18 +1,39 @@
-import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { type ReactElement, useContext } from "react";
+import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
 
 import { type ColorName, useThemeColors } from "@/shared/theme/colors";
-import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from "@/shared/theme/typography";
+import { MAX_FONT_SCALE, SystemFontScaleContext } from "@/shared/theme/fontScale";
+import { TEXT_STYLES, type TextVariant } from "@/shared/theme/typography";
 
-type Props = TextProps & { variant?: TextVariant; color?: ColorName };
+type Props = Omit<TextProps, "allowFontScaling" | "maxFontSizeMultiplier"> & {
+  variant?: TextVariant;
+  color?: ColorName;
+  maxFontScale?: number;
+};
 
-export function Text({ variant = "body", color = "text", style, ...props }: Props): ReactElement {
+export function Text({
+  variant = "body",
+  color = "text",
+  maxFontScale = MAX_FONT_SCALE,
+  style,
+  ...props
+}: Props): ReactElement {
   const colors = useThemeColors();
+  // On Android, `maxFontSizeMultiplier` limits the font size but not the line height.
+  const isLimited = useContext(SystemFontScaleContext) > maxFontScale;
+  const textStyle = isLimited
+    ? scaleTextStyle(TEXT_STYLES[variant], maxFontScale)
+    : TEXT_STYLES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      allowFontScaling={!isLimited}
+      style={[textStyle, { color: colors[color] }, style]}
       {...props}
     />
   );
+}
+
+function scaleTextStyle(style: TextStyle & { fontSize: number }, scale: number): TextStyle {
+  const { fontSize, lineHeight } = style;
+  return { ...style, fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
 }

@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
+import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
 import {
   addDays,
   type DateRange,
@@ -53,7 +54,7 @@ export function MonthGrid(props: Props): ReactElement {
             variant="caption"
             color="textMuted"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontScale={COMPACT_FONT_SCALE}
             className="flex-1 text-center"
           >
             {formatWeekday(date)}
@@ -109,7 +110,7 @@ function DayCell({
         <Text
           variant={isSelected || isToday ? "bodyStrong" : "body"}
           color={isSelected ? "onPrimary" : "text"}
-          maxFontSizeMultiplier={1.5}
+          maxFontScale={1.5}
         >
           {formatDayOfMonth(date)}
         </Text>

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { dequal } from "dequal";
 import { memo, type ReactElement, useId } from "react";
 import { StyleSheet, View } from "react-native";
 import { Circle, Defs, LinearGradient, Path, Rect, Stop, Svg } from "react-native-svg";
@@ -6,36 +7,34 @@ import { Circle, Defs, LinearGradient, Path, Rect, Stop, Svg } from "react-nativ
 import { COVER_COLORS, type CoverPalette } from "@/shared/theme/colors";
 import type { Position } from "@/shared/utils/geo";
 
-import { COVER_LAYOUTS, type CoverLayoutName } from "./coverLayouts";
+import type { CoverLayout } from "./coverLayouts";
 import { projectRoute, type RouteDrawing } from "./projectRoute";
 
 const MAX_IDLE_WAIT_MS = 300;
 
-type Props = { route: readonly Position[]; palette: CoverPalette; layoutName: CoverLayoutName };
+type Props = { route: readonly Position[]; palette: CoverPalette; layout: CoverLayout };
 
 /** Projects when the JavaScript thread is idle, so that a screen's first render never waits. */
 function useRouteDrawing(
   route: readonly Position[],
-  layoutName: CoverLayoutName,
+  layout: CoverLayout,
 ): RouteDrawing | undefined {
   return useQuery({
-    queryKey: ["cover", layoutName, route.map(({ lat, lon }) => [lat, lon])],
+    queryKey: ["cover", layout, route.map(({ lat, lon }) => [lat, lon])],
     queryFn: async () => {
       await new Promise((resolve) => requestIdleCallback(resolve, { timeout: MAX_IDLE_WAIT_MS }));
-      return projectRoute(route, COVER_LAYOUTS[layoutName]);
+      return projectRoute(route, layout);
     },
     staleTime: Infinity,
   }).data;
 }
 
 /** Fills its parent with a map of `route`, drawn from bundled outlines. */
-export const RouteCover = memo(function RouteCover({
-  route,
-  palette,
-  layoutName,
-}: Props): ReactElement {
-  const { width, height, markerRadius, hasTitleGradient } = COVER_LAYOUTS[layoutName];
-  const drawing = useRouteDrawing(route, layoutName);
+export const RouteCover = memo(RouteMap, dequal);
+
+function RouteMap({ route, palette, layout }: Props): ReactElement {
+  const { width, height, markerRadius, hasTitleGradient } = layout;
+  const drawing = useRouteDrawing(route, layout);
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: palette.water }]}>
@@ -89,4 +88,4 @@ export const RouteCover = memo(function RouteCover({
       )}
     </View>
   );
-});
+}

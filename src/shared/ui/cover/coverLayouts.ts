@@ -9,6 +9,7 @@ export type CoverLayout = {
   hasTitleGradient: boolean;
 };
 
+/** The layouts that do not depend on a trip's name or the screen's size. */
 export const COVER_LAYOUTS = {
   thumbnail: {
     width: 76,
@@ -31,20 +32,6 @@ export const COVER_LAYOUTS = {
     markerRadius: 4,
     hasTitleGradient: false,
   },
-  card: {
-    width: 350,
-    height: 160,
-    routeBox: { left: 190, top: 18, right: 305, bottom: 84 },
-    markerRadius: 4,
-    hasTitleGradient: true,
-  },
-  header: {
-    width: 390,
-    height: 220,
-    routeBox: { left: 180, top: 36, right: 305, bottom: 86 },
-    markerRadius: 4,
-    hasTitleGradient: true,
-  },
   signIn: {
     width: 390,
     height: 330,
@@ -60,5 +47,3 @@ export const COVER_LAYOUTS = {
     hasTitleGradient: true,
   },
 } satisfies Record<string, CoverLayout>;
-
-export type CoverLayoutName = keyof typeof COVER_LAYOUTS;

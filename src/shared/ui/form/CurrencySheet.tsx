@@ -1,17 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo, useState } from "react";
-import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { listCurrencies, searchCurrencies } from "@/shared/utils/currencies";
 
-import { getCardRowClassName } from "../Card";
 import { EmptyState } from "../EmptyState";
+import { GUTTER_WIDTH } from "../listProps";
 import { ListRow } from "../ListRow";
 import { SearchInput } from "./SearchInput";
 import { useCurrentOverlay } from "../overlay/OverlayContext";
 import { Sheet } from "../overlay/Sheet";
+import { VirtualizedCard } from "../VirtualizedCard";
 
 type Props = {
   selectedCode: string;
@@ -41,14 +40,12 @@ export function CurrencySheet({ selectedCode, suggestedCodes, onSelect }: Props)
         onChangeText={setQuery}
         className="mx-gutter mb-3"
       />
-      <FlashList
-        data={matches}
+      <VirtualizedCard
+        items={matches}
         keyExtractor={(currency) => currency.code}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
+
         contentContainerStyle={{
-          paddingHorizontal: 20,
+          paddingHorizontal: GUTTER_WIDTH,
           paddingBottom: Math.max(keyboardHeight, insets.bottom) + 16,
         }}
         ListEmptyComponent={
@@ -58,23 +55,16 @@ export function CurrencySheet({ selectedCode, suggestedCodes, onSelect }: Props)
             message="Try the country's name, or a code such as THB."
           />
         }
-        renderItem={({ item, index }) => (
-          <View
-            className={getCardRowClassName({
-              isFirst: index === 0,
-              isLast: index === matches.length - 1,
-            })}
-          >
-            <ListRow
-              title={item.code}
-              subtitle={item.name}
-              accessory={item.code === selectedCode ? "checkmark" : undefined}
-              onPress={() => {
-                close();
-                onSelect(item.code);
-              }}
-            />
-          </View>
+        renderItem={(item) => (
+          <ListRow
+            title={item.code}
+            subtitle={item.name}
+            accessory={item.code === selectedCode ? "checkmark" : undefined}
+            onPress={() => {
+              close();
+              onSelect(item.code);
+            }}
+          />
         )}
       />
     </Sheet>

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { View } from "react-native";
 
 import { Icon } from "../Icon";
@@ -7,6 +7,7 @@ import { Text } from "../Text";
 import { useAnnouncement } from "../useAnnouncement";
 
 type FieldProps = {
+  ref?: Ref<View>;
   label: string;
   children: ReactNode;
   error?: string;
@@ -18,6 +19,7 @@ type FieldProps = {
 
 /** The label, frame and error message around an input. */
 export function Field({
+  ref,
   label,
   children,
   error,
@@ -28,7 +30,7 @@ export function Field({
   // The padding compensates for the thinner border, so that focus does not move the content.
   const validClassName = isFocused ? "border-2 border-accent" : "border border-border-strong p-px";
   return (
-    <View className={clsx("gap-1.5", className)}>
+    <View ref={ref} className={clsx("gap-1.5", className)}>
       <Text variant="secondaryStrong" aria-hidden>
         {label}
       </Text>

@@ -1,12 +1,22 @@
-import type { ReactElement, ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useRef,
+} from "react";
+import { Keyboard, Pressable, View } from "react-native";
 
 import { Icon, type IconName } from "../Icon";
 import { IconButton } from "../IconButton";
+import { ScrollToViewContext } from "../ScrollBody";
 import { Text } from "../Text";
 import { Field } from "./Field";
 
 type Props = {
+  /** For react-hook-form, which calls `focus` on the first invalid field. */
+  ref?: Ref<{ focus: () => void }>;
   label: string;
   /** The text for the chosen value, or null to show `placeholder`. */
   value: string | null;
@@ -22,6 +32,7 @@ type Props = {
 
 /** A field whose value is chosen in a sheet. */
 export function PickerField({
+  ref,
   value,
   onPress,
   placeholder = "Choose",
@@ -31,8 +42,18 @@ export function PickerField({
   ...fieldProps
 }: Props): ReactElement {
   const { label } = fieldProps;
+  const scrollToView = useContext(ScrollToViewContext);
+  const viewRef = useRef<View>(null);
+
+  useImperativeHandle(ref, () => ({
+    focus() {
+      Keyboard.dismiss();
+      if (viewRef.current) scrollToView?.(viewRef.current);
+    },
+  }));
+
   return (
-    <Field {...fieldProps}>
+    <Field ref={viewRef} {...fieldProps}>
       <Pressable
         role="button"
         aria-label={`${label}: ${value ?? placeholder}`}

@@ -10,11 +10,15 @@ import {
 import { Field } from "./Field";
 import { TextInput, type TextInputProps } from "./TextInput";
 
+const WRAPPING_INPUT_PROPS = { multiline: true, submitBehavior: "blurAndSubmit" } as const;
+
 type LabelledInputProps = Omit<TextInputProps, "onFocus" | "onBlur"> & {
   label: string;
   accessory?: ReactNode;
   error?: string;
   isInvalid?: boolean;
+  /** For one line of text that can be too long for the field. Return adds no line break. */
+  isWrapping?: boolean;
 };
 
 export function LabelledInput({
@@ -22,6 +26,7 @@ export function LabelledInput({
   accessory,
   error,
   isInvalid,
+  isWrapping = false,
   className,
   ...inputProps
 }: LabelledInputProps): ReactElement {
@@ -35,12 +40,13 @@ export function LabelledInput({
       className={className}
     >
       <TextInput
+        {...(isWrapping && WRAPPING_INPUT_PROPS)}
         {...inputProps}
         aria-label={label}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
-        className={clsx("px-3.5", inputProps.multiline && "max-h-40 min-h-[88px]")}
+        className={clsx("px-3.5", inputProps.multiline && "min-h-[88px]")}
       />
       {accessory}
     </Field>

@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
+
 import { OverlayHeading } from "./OverlayHeading";
 import { Button, type ButtonVariant } from "../Button";
 import { Text } from "../Text";
@@ -43,7 +45,7 @@ export function Dialog({
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">
             <OverlayHeading>
-              <Text variant="sheetTitle" maxFontSizeMultiplier={1.3}>
+              <Text variant="sheetTitle" maxFontScale={COMPACT_FONT_SCALE}>
                 {title}
               </Text>
             </OverlayHeading>

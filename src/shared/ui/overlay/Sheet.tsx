@@ -5,6 +5,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
+
 import { OverlayHeading } from "./OverlayHeading";
 import { CloseButton } from "../IconButton";
 import { Text } from "../Text";
@@ -68,7 +70,7 @@ export function Sheet({
               <View className="mt-2 flex-row items-center gap-3">
                 <OverlayHeading className="flex-1">
                   {header ?? (
-                    <Text variant="sheetTitle" maxFontSizeMultiplier={1.3}>
+                    <Text variant="sheetTitle" maxFontScale={COMPACT_FONT_SCALE}>
                       {title}
                     </Text>
                   )}

@@ -1,0 +1,24 @@
+/** Mean glyph widths as fractions of the font size. */
+const GLYPH_WIDTHS = {
+  sans: { space: 0.2, capital: 0.67, other: 0.547 },
+  serif: { space: 0.22, capital: 0.7, other: 0.48 },
+};
+/** Chinese, Japanese, Korean and emoji. */
+const WIDE_GLYPH_WIDTH = 1.07;
+
+/** For a layout that must be known before `text` can be measured. */
+export function estimateTextWidth(
+  text: string,
+  font: keyof typeof GLYPH_WIDTHS,
+  fontSize: number,
+): number {
+  const { space, capital, other } = GLYPH_WIDTHS[font];
+  let width = 0;
+  for (const character of text) {
+    if (character === " ") width += space;
+    else if (character >= "A" && character <= "Z") width += capital;
+    else if (character >= "\u2600") width += WIDE_GLYPH_WIDTH;
+    else width += other;
+  }
+  return width * fontSize;
+}

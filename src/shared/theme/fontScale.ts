@@ -1,0 +1,24 @@
+import { createContext, useContext } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { clampValue } from "@/shared/utils/collections";
+
+/** The largest factor by which the system's text size setting enlarges text. */
+export const MAX_FONT_SCALE = 2;
+/** The limit for large titles, and for text in a bar, badge or chip of fixed size. */
+export const COMPACT_FONT_SCALE = 1.3;
+
+const MIN_REGULAR_LAYOUT_WIDTH = 360;
+
+/** The system's text size setting, as a factor. */
+export const SystemFontScaleContext = createContext(1);
+
+/** The factor to apply to a fixed size that must contain text. */
+export function useFontScale(): number {
+  return clampValue(useContext(SystemFontScaleContext), 1, MAX_FONT_SCALE);
+}
+
+/** True when a small screen or large text leaves too little width for the regular layout. */
+export function useIsNarrowLayout(): boolean {
+  return useWindowDimensions().width / useFontScale() < MIN_REGULAR_LAYOUT_WIDTH;
+}
