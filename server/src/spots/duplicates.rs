@@ -108,6 +108,16 @@ mod tests {
     }
 
     #[test]
+    fn names_with_a_similarity_of_0_4_are_similar() {
+        assert!(are_names_similar("Bamboo", "Bambus"));
+    }
+
+    #[test]
+    fn names_with_a_similarity_of_0_36_are_not_similar() {
+        assert!(!are_names_similar("Bamboo", "Bambusa"));
+    }
+
+    #[test]
     fn names_that_share_one_short_word_are_not_similar() {
         assert!(!are_names_similar("Riverside Bar", "Sunset Noodle Bar"));
     }

@@ -121,3 +121,11 @@ async fn report_rejects_an_unknown_reason(pool: PgPool) {
     let request = app.create_user().await.report_spot(&path);
     assert_invalid_field(&request.json(&json!({ "reason": "dull" })).await, "reason");
 }
+
+#[sqlx::test]
+async fn report_is_stored_with_its_reason(pool: PgPool) {
+    let (app, _, path) = create_app_with_spot(&pool).await;
+    app.create_user().await.report_spot(&path).await;
+    let report_count = count_rows(&pool, "spot_reports WHERE reason = 'closed'").await;
+    assert_eq!(report_count, 1);
+}
