@@ -47,20 +47,22 @@ test("a mailed code resets the password and signs in", async ({ page, account })
   await expect(page.getByText("Plan your first trip")).toBeVisible();
 });
 
-test("a password reset makes another device sign in again", async ({
-  page,
-  secondPage,
-  account,
-}) => {
-  await signIn(secondPage, account);
-  await resetPassword(page, account.email, "a new password");
+test.describe("after a password reset on another device", () => {
+  test.beforeEach(async ({ page, secondPage, account }) => {
+    await signIn(page, account);
+    await resetPassword(secondPage, account.email, "a new password");
+  });
 
-  await expect(secondPage.getByText("Sign in again to keep syncing.")).toBeVisible();
-  await pressButton(secondPage, "Sign in");
-  await submitCredentials(secondPage, { email: account.email, password: "a new password" });
+  test("a banner asks to sign in again", async ({ page }) => {
+    await expect(page.getByText("Sign in again to keep syncing.")).toBeVisible();
+  });
 
-  await waitForSync(secondPage);
-  await expect(getButton(secondPage, "New trip")).toBeVisible();
+  test("the new password resumes syncing", async ({ page, account }) => {
+    await pressButton(page, "Sign in");
+    await submitCredentials(page, { email: account.email, password: "a new password" });
+    await waitForSync(page);
+    await expect(getButton(page, "New trip")).toBeVisible();
+  });
 });
 
 test("Download my data delivers a JSON file with the account's records", async ({

@@ -15,7 +15,7 @@ import { addItem, expectSections, getItemRow, getSectionHeader } from "./support
 
 const TRIP_NAME = "Chiang Mai to Hoi An";
 
-test("a new user plans a trip, edits it offline, and sees it on a second device", async ({
+test("a new user creates a trip, edits it offline, and sees it on a second device", async ({
   page,
   secondPage,
 }) => {

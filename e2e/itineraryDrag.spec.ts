@@ -3,7 +3,14 @@ import type { Page } from "@playwright/test";
 import { addDays } from "@/shared/utils/dates";
 
 import { getButton, openTrip, pressButton, signIn, waitForSync } from "./support/actions";
-import { createTouchPointer, dragRowPast, dropRow, liftRow } from "./support/drag";
+import {
+  createTouchPointer,
+  dragRowPast,
+  dropRow,
+  liftRow,
+  measureDistancePast,
+  moveLiftedRow,
+} from "./support/drag";
 import { expect, test, TODAY } from "./support/fixtures";
 import {
   chooseTime,
@@ -17,6 +24,20 @@ const getScrollOffset = (page: Page) =>
   page.getByTestId("itinerary-list").evaluate((list) => list.scrollTop);
 const getRowTop = async (page: Page, title: string) =>
   (await getItemRow(page, title).boundingBox())!.y;
+
+/** Returns, for each frame, the first letters of the rows from top to bottom. */
+function recordDrawnOrders(page: Page, frameCount: number) {
+  return page.evaluate(async (count) => {
+    const orders: string[] = [];
+    while (orders.length < count) {
+      await new Promise(requestAnimationFrame);
+      const rows = [...document.querySelectorAll("[data-testid=itinerary-item] [role=button]")];
+      rows.sort((left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y);
+      orders.push(rows.map((row) => row.ariaLabel![0]).join(""));
+    }
+    return orders;
+  }, frameCount);
+}
 
 test.describe("an untimed item dragged between two timed ones", () => {
   let requestBodies: string[];
@@ -44,8 +65,11 @@ test.describe("an untimed item dragged between two timed ones", () => {
     await expectSections(secondPage, { "Day 1": ["A", "U", "B"] });
   });
 
-  test("is sent in one request of under 1 KB", () => {
+  test("is sent in one request", () => {
     expect(requestBodies).toHaveLength(1);
+  });
+
+  test("is sent in a body of under 1 KB", () => {
     expect(Buffer.byteLength(requestBodies[0]!)).toBeLessThan(1000);
   });
 
@@ -53,6 +77,25 @@ test.describe("an untimed item dragged between two timed ones", () => {
     await pressButton(page, "Undo");
     await expectSections(page, { "Day 1": ["A", "B", "U"] });
   });
+});
+
+test("a dropped item is at its new index in every frame after the drop", async ({
+  page,
+  account,
+}) => {
+  await openItinerary(page, account, { "Day 1": ["A 09:00", "B 18:00", "U"] });
+  const row = getItemRow(page, "U");
+  const distance = await measureDistancePast(row, getItemRow(page, "B"));
+  const pointer = await liftRow(row);
+  await moveLiftedRow(row, pointer, distance);
+  await expect
+    .poll(async () => (await getRowTop(page, "B")) - (await getRowTop(page, "U")))
+    .toBeGreaterThan(40);
+
+  const framesPromise = recordDrawnOrders(page, 60);
+  await dropRow(page, pointer);
+
+  expect(new Set(await framesPromise)).toEqual(new Set(["AUB"]));
 });
 
 test("a timed item dropped on another day takes the nearest valid index", async ({

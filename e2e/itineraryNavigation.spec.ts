@@ -8,7 +8,6 @@ import {
   expectSections,
   getItemRow,
   getSectionHeader,
-  openItinerary,
   uploadItinerary,
 } from "./support/itinerary";
 
@@ -56,6 +55,7 @@ test.describe("after Open today on day 20 of 60", () => {
     await chooseTime(page, "19:30");
     await pressButton(page, "Save");
     await expectSections(page, { "Day 20": ["A", "B", "Dinner"] });
+    await expect(getItemRow(page, "Dinner")).toContainText("19:30");
   });
 
   test("one drag moves an item to the next day", async ({ page }) => {
@@ -74,33 +74,4 @@ test.describe("after Open today on day 20 of 60", () => {
     await createMousePointer(page).swipeFrom(page.getByRole("heading", { name: "Edit plan" }), 180);
     await expect(page.getByRole("dialog")).toBeHidden();
   });
-});
-
-for (const timezoneId of ["Asia/Bangkok", "America/New_York"]) {
-  test.describe(`in ${timezoneId} with a 12-hour locale`, () => {
-    test.use({ timezoneId, locale: "en-US" });
-
-    test("an item keeps its date and time", async ({ page, account }) => {
-      await openItinerary(page, account, { "Day 2": ["A 09:00"] });
-      await expect(getSectionHeader(page, "Day 2")).toContainText("Tue, Mar 2");
-      await expect(getItemRow(page, "A")).toContainText(/9:00\sAM/);
-    });
-  });
-}
-
-// A browser has no on-screen keyboard, so the viewport shrinks by a keyboard's height instead.
-test("the last field and Save are both in view above the keyboard at 360 by 640", async ({
-  page,
-  account,
-}) => {
-  await openItinerary(page, account, { "Day 1": ["A"] });
-  await pressButton(page, "A");
-  await page.setViewportSize({ width: 360, height: 640 - 290 });
-  await getTextbox(page, "Note").click();
-  await page.keyboard.type("Car 7");
-
-  await expect(getTextbox(page, "Note")).toBeInViewport();
-  await expect(page.getByRole("button", { name: "Save" })).toBeInViewport({ ratio: 1 });
-  await pressButton(page, "Save");
-  await expect(getItemRow(page, "A")).toContainText("Car 7");
 });

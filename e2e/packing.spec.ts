@@ -21,6 +21,7 @@ test("checking 2 of 4 items shows 2/4, also after a restart", async ({ page }) =
   await page.getByRole("checkbox", { name: "Socks" }).click();
   await page.getByRole("checkbox", { name: "Hat" }).click();
   await expect(page.getByText("2/4 packed")).toBeVisible();
+  // The Dashboard reads SQLite, so its count shows that both checks are stored.
   await pressButton(page, "Back");
   await expect(page.getByLabel("Packed 2/4")).toBeVisible();
 
@@ -38,19 +39,29 @@ test("inline add keeps the focus for the next item", async ({ page }) => {
   await expect(getTextbox(page, "Add an item")).toBeFocused();
 });
 
-test("a swipe deletes an item, and Undo restores it", async ({ page }) => {
-  await createMousePointer(page).swipeFrom(page.getByRole("checkbox", { name: "Hat" }), -110, "x");
-  await pressButton(page, "Delete");
-  await expect(page.getByText("0/3 packed")).toBeVisible();
-  await pressButton(page, "Undo");
-  await expect(page.getByText("0/4 packed")).toBeVisible();
-});
+test.describe("after a swipe and Delete", () => {
+  test.beforeEach(async ({ page }) => {
+    await createMousePointer(page).swipeFrom(
+      page.getByRole("checkbox", { name: "Hat" }),
+      -110,
+      "x",
+    );
+    await pressButton(page, "Delete");
+  });
 
-test("every row can be checked after a swipe has deleted an item", async ({ page }) => {
-  await createMousePointer(page).swipeFrom(page.getByRole("checkbox", { name: "Hat" }), -110, "x");
-  await pressButton(page, "Delete");
-  await pressButton(page, "Undo");
-  await expect(page.getByRole("checkbox", { disabled: false })).toHaveCount(4);
+  test("the item is deleted", async ({ page }) => {
+    await expect(page.getByText("0/3 packed")).toBeVisible();
+  });
+
+  test("Undo restores the item", async ({ page }) => {
+    await pressButton(page, "Undo");
+    await expect(page.getByText("0/4 packed")).toBeVisible();
+  });
+
+  test("no recycled row stays disabled by the swipe", async ({ page }) => {
+    await pressButton(page, "Undo");
+    await expect(page.getByRole("checkbox", { disabled: false })).toHaveCount(4);
+  });
 });
 
 test.describe("Copy from trip", () => {

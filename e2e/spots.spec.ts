@@ -15,7 +15,7 @@ import { TEST_API_URL } from "../dev/scripts/testAddresses";
 
 const PIN = "Noodle stall, Food";
 
-test("acceptance check 9: a spot added by long press appears for another account", async ({
+test("a spot added by long press appears for another account", async ({
   page,
   secondPage,
   account,
@@ -32,7 +32,7 @@ test("acceptance check 9: a spot added by long press appears for another account
   await expect(getButton(secondPage, "Sunset rock, Viewpoint")).toBeVisible();
 });
 
-test("acceptance check 10: three reports hide a spot from everyone but its author", async ({
+test("three reports hide a spot from everyone but its author", async ({
   page,
   secondPage,
   account,
@@ -51,19 +51,26 @@ test("acceptance check 10: three reports hide a spot from everyone but its autho
   await expect(secondPage.getByText("Under review", { exact: true })).toBeVisible();
 });
 
-test("an up-vote is kept after a restart, and cannot be repeated", async ({ page, account }) => {
-  const area = createTestArea();
-  await uploadSpot(await createAccount(), area);
-  await openSpotsAt(page, account, area);
-  await pressButton(page, PIN);
-  await pressButton(page, "Up-vote · 0");
-  await expect(page.getByText("Up-voted · 1")).toBeVisible();
+test.describe("an up-vote", () => {
+  test.beforeEach(async ({ page, account }) => {
+    const area = createTestArea();
+    await uploadSpot(await createAccount(), area);
+    await openSpotsAt(page, account, area);
+    await pressButton(page, PIN);
+    await pressButton(page, "Up-vote · 0");
+    await expect(page.getByText("Up-voted · 1")).toBeVisible();
+  });
 
-  await page.reload();
-  await openSpotsTab(page);
-  await pressButton(page, PIN);
-  await expect(page.getByText("Up-voted · 1")).toBeVisible();
-  await expect(getButton(page, /^Up-vote/)).toHaveCount(0);
+  test("cannot be repeated", async ({ page }) => {
+    await expect(getButton(page, /^Up-vote/)).toHaveCount(0);
+  });
+
+  test("is kept after a restart", async ({ page }) => {
+    await page.reload();
+    await openSpotsTab(page);
+    await pressButton(page, PIN);
+    await expect(page.getByText("Up-voted · 1")).toBeVisible();
+  });
 });
 
 test("the author edits a spot", async ({ page, account }) => {
@@ -135,10 +142,10 @@ test("a retry after a lost response creates no second spot", async ({ page, acco
   await pressButton(page, "Retry");
   await expect(page.getByText("Shared “Sunset rock”")).toBeVisible();
 
-  const refresh = page.waitForResponse(/\/spots\?/);
+  const responsePromise = page.waitForResponse(/\/spots\?/);
   await pressButton(page, "List");
   await page.getByRole("radio", { name: "Food" }).click();
-  const spots: { isAuthor: boolean }[] = await (await refresh).json();
+  const spots: { isAuthor: boolean }[] = await (await responsePromise).json();
   expect(spots.filter(({ isAuthor }) => isAuthor)).toHaveLength(1);
 });
 

@@ -15,7 +15,7 @@ import {
 import { uploadDemoSpots } from "../dev/demo/demoSpots";
 import { TEST_API_URL } from "../dev/scripts/testAddresses";
 
-test("acceptance check 11: Near me without permission centres on the first destination", async ({
+test("Near me without permission centres on the first destination", async ({
   page,
   context,
   account,

@@ -12,7 +12,7 @@ import { FakeMapView } from "../../dev/fakes/FakeMapView";
 import { FakeTimePicker } from "../../dev/fakes/FakeTimePicker";
 
 /** Runs `action`, then waits for the database and fake API work that it starts. */
-export async function runAndSettle(action: () => unknown = () => {}) {
+export async function runActionAndFlush(action: () => unknown = () => {}) {
   await act(async () => {
     action();
     await new Promise(setImmediate);
@@ -31,7 +31,7 @@ export async function renderApp(device: TestDevice, overrides: Partial<DeviceSer
     ...overrides,
   };
   render(<App services={services} />);
-  await runAndSettle();
+  await runActionAndFlush();
   return device;
 }
 
@@ -48,7 +48,7 @@ export async function restartApp(device: TestDevice) {
 
 export async function pressControl(role: Role, name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
-  await runAndSettle(() => fireEvent.press(control));
+  await runActionAndFlush(() => fireEvent.press(control));
 }
 
 export function pressButton(name: string | RegExp) {
@@ -60,14 +60,14 @@ export function openTab(name: string) {
 }
 
 export function runAccessibilityAction(element: typeof screen.root, actionName: string) {
-  return runAndSettle(() =>
+  return runActionAndFlush(() =>
     fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } }),
   );
 }
 
 export async function enterText(label: string, text: string) {
   const input = await screen.findByLabelText(label);
-  await runAndSettle(() => fireEvent.changeText(input, text));
+  await runActionAndFlush(() => fireEvent.changeText(input, text));
 }
 
 export async function chooseCurrency(code: string) {
@@ -78,7 +78,7 @@ export async function chooseCurrency(code: string) {
 
 export async function openFirstTrip() {
   const [tripRow] = await screen.findAllByTestId("trip-row");
-  await runAndSettle(() => fireEvent.press(tripRow!));
+  await runActionAndFlush(() => fireEvent.press(tripRow!));
 }
 
 /** Delivers `page` as if another device had made its changes. */
@@ -87,7 +87,7 @@ export async function receiveRemoteChanges(
   page: Parameters<typeof createSyncResponse>[1],
 ) {
   fakeApi.handlers["GET /sync"] = () => createSyncResponse(clock, page);
-  await runAndSettle(() => connectivity.setOnline(true));
+  await runActionAndFlush(() => connectivity.setOnline(true));
   fakeApi.handlers["GET /sync"] = () => createSyncResponse(clock);
 }
 

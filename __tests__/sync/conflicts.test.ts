@@ -100,13 +100,13 @@ it("keeps an edit over a later renumbering of the same item", async () => {
 
 it("keeps the later write when the other device's clock is 24 hours fast", async () => {
   const items = await uploadItems(["X"]);
-  const [fast, accurate] = [
+  const [skewedDevice, referenceDevice] = [
     await createDeviceWithClock(24 * 60 * MINUTE_MS),
     await createDeviceWithClock(),
   ];
-  await fast.storeChanges(updateItem(items, items[0]!, { title: "Old" }));
-  accurate.advanceMinutes(5);
-  await accurate.storeChanges(updateItem(items, items[0]!, { title: "New" }));
+  await skewedDevice.storeChanges(updateItem(items, items[0]!, { title: "Old" }));
+  referenceDevice.advanceMinutes(5);
+  await referenceDevice.storeChanges(updateItem(items, items[0]!, { title: "New" }));
 
-  expect(await syncAndReadTitles([accurate, fast])).toEqual(["New", "New"]);
+  expect(await syncAndReadTitles([referenceDevice, skewedDevice])).toEqual(["New", "New"]);
 });

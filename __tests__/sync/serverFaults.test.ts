@@ -60,7 +60,7 @@ it("loses no write when the server is killed during a replay", async () => {
   expect(await readServerRecords(account)).toHaveLength(QUEUE_LENGTH);
 });
 
-it("loses no write when the database connections are cut during a replay", async () => {
+it("loses no write when the database connections are terminated during a replay", async () => {
   let terminatedCount = 0;
   const device = await runWithClient(getDatabaseUrl(DATABASE_SUFFIX), (client) =>
     replayQueueWithFault(async () => {

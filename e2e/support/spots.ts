@@ -49,7 +49,10 @@ export async function openSpotsAt(page: Page, account: ApiAccount, { lat, lon }:
 }
 
 export async function longPressMap(page: Page) {
-  await getMap(page).click({ position: { x: 110, y: 300 }, delay: 900 });
+  await getMap(page).hover({ position: { x: 110, y: 300 } });
+  await page.mouse.down();
+  await page.getByRole("dialog").waitFor();
+  await page.mouse.up();
 }
 
 export async function simulateMapFailure(page: Page) {

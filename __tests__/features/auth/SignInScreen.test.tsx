@@ -46,7 +46,7 @@ it("shows the wrong-credentials message for a 401", async () => {
 
 it.each([
   ["a 5xx", createErrorResponse(503, "database_unavailable")],
-  ["a Wi-Fi sign-in page", { status: 200, data: "<html>", headers: {} }],
+  ["a captive portal", { status: 200, data: "<html>", headers: {} }],
 ])("shows No connection for %s", async (_name, response) => {
   const { fakeApi } = await renderWithExistingAccount();
   fakeApi.handlers["POST /auth/login"] = () => response;

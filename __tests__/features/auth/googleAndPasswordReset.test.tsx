@@ -5,7 +5,7 @@ import type { RequestIdToken } from "@/shared/device/DeviceServices";
 
 import { createErrorResponse, type FakeApi } from "../../../dev/fakes/createFakeApi";
 import { createTestDevice } from "../../support/createTestDevice";
-import { enterText, pressButton, renderApp, runAndSettle } from "../../support/renderApp";
+import { enterText, pressButton, renderApp, runActionAndFlush } from "../../support/renderApp";
 
 const returnIdToken = async () => ({ idToken: "id-token", nonce: "nonce" });
 
@@ -16,7 +16,7 @@ async function renderSignIn(
   const device = await createTestDevice();
   Object.assign(device.fakeApi.handlers, handlers);
   await renderApp(device, { requestGoogleIdToken });
-  await runAndSettle();
+  await runActionAndFlush();
 }
 
 it("returns without a message when Google sign-in is cancelled", async () => {

@@ -1,6 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import { createTrip } from "../../../dev/demo/factories";
+import {
+  createExpense,
+  createItineraryItem,
+  createPackingItem,
+  createTrip,
+} from "../../../dev/demo/factories";
 import {
   createErrorResponse,
   createSyncResponse,
@@ -15,13 +20,13 @@ import {
   pressButton,
   renderSignedInApp,
   restartApp,
-  runAndSettle,
+  runActionAndFlush,
 } from "../../support/renderApp";
 import { SIGNED_IN_EMAIL } from "../../support/storeSignedInAccount";
 
 async function renderOfflineWithTwoChanges() {
   const device = await renderSignedInApp({ trip: [createTrip()] });
-  await runAndSettle(() => device.connectivity.setOnline(false));
+  await runActionAndFlush(() => device.connectivity.setOnline(false));
   await openFirstTrip();
   for (const title of ["A", "B"]) {
     await pressButton("Add plan");
@@ -53,7 +58,24 @@ describe("sign-out", () => {
     expect(await tokenStorage.readToken()).toBeNull();
   });
 
-  it("asks first, with the count, when changes are unsent", async () => {
+  it("sends pending changes before it revokes the token", async () => {
+    const { connectivity, fakeApi } = await renderOfflineWithTwoChanges();
+    fakeApi.handlers.PUT = () => createErrorResponse(503, "database_unavailable");
+    await runActionAndFlush(() => connectivity.setOnline(true));
+    fakeApi.handlers.PUT = () => ({ status: 200 });
+    fakeApi.requests.length = 0;
+
+    await signOut();
+
+    const writeRequests = fakeApi.requests.filter(({ route }) => !route.startsWith("GET"));
+    expect(writeRequests).toMatchObject([
+      { body: { title: "A" } },
+      { body: { title: "B" } },
+      { route: "POST /auth/logout" },
+    ]);
+  });
+
+  it("asks first, with the count, when changes are pending", async () => {
     await renderOfflineWithTwoChanges();
     await signOut();
     expect(screen.getByText(/You'll lose 2 changes/)).toBeOnTheScreen();
@@ -71,19 +93,30 @@ describe("sign-out", () => {
     ).toEqual([]);
   });
 
+  it.each(["itinerary_items", "packing_items", "expenses"])("clears %s", async (tableName) => {
+    const { sqlConnection } = await renderSignedInApp({
+      itineraryItem: [createItineraryItem()],
+      packingItem: [createPackingItem()],
+      expense: [createExpense()],
+    });
+    await signOut();
+    expect(await sqlConnection.runStatement(`SELECT id FROM ${tableName}`, [])).toEqual([]);
+  });
+
   it("ignores a pull that was in flight", async () => {
     const device = await renderSignedInApp({ trip: [createTrip()] });
     const { clock, connectivity, fakeApi } = device;
     let resolvePull: (response: FakeResponse) => void;
     fakeApi.handlers["GET /sync"] = () => new Promise((resolve) => (resolvePull = resolve));
-    await runAndSettle(() => connectivity.setOnline(true));
+    await runActionAndFlush(() => connectivity.setOnline(true));
     fakeApi.handlers["GET /sync"] = () => createSyncResponse(clock);
 
     await signOut();
     const trips = [{ ...createTrip(), updatedAt: "2027-01-02T00:00:00.000Z" }];
-    await runAndSettle(() => resolvePull(createSyncResponse(clock, { trips })));
-    await signIn(device, "other@example.com");
+    await runActionAndFlush(() => resolvePull(createSyncResponse(clock, { trips })));
+    expect(await device.sqlConnection.runStatement("SELECT id FROM trips", [])).toEqual([]);
 
+    await signIn(device, "other@example.com");
     expect(await screen.findByText("Plan your first trip")).toBeOnTheScreen();
   });
 });
@@ -95,7 +128,7 @@ describe("a 401 after an offline start with two pending changes", () => {
     device = await renderOfflineWithTwoChanges();
     const { connectivity, fakeApi } = device;
     fakeApi.handlers.PUT = () => createErrorResponse(401, "invalid_session");
-    await runAndSettle(() => connectivity.setOnline(true));
+    await runActionAndFlush(() => connectivity.setOnline(true));
     fakeApi.handlers.PUT = () => ({ status: 200 });
     fakeApi.requests.length = 0;
   });
@@ -114,7 +147,13 @@ describe("a 401 after an offline start with two pending changes", () => {
     expect(listSentRecords(device)).toMatchObject([{ title: "A" }, { title: "B" }]);
   });
 
-  it("asks before switching account, and then sends nothing of the old one", async () => {
+  it("asks before switching account", async () => {
+    await pressButton("Sign in");
+    await signIn(device, "other@example.com");
+    expect(screen.getByText(/You'll lose 2 changes/)).toBeOnTheScreen();
+  });
+
+  it("sends none of the changes after switching account", async () => {
     await pressButton("Sign in");
     await signIn(device, "other@example.com");
     await pressButton("Switch anyway");

@@ -1,7 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { createDayItems, createTrip, DEFAULT_TRIP_ID } from "../../../dev/demo/factories";
-import { renderSignedInApp, runAndSettle } from "../../support/renderApp";
+import {
+  createDayItems,
+  createExpense,
+  createPackingItem,
+  createTrip,
+  DEFAULT_TRIP_ID,
+} from "../../../dev/demo/factories";
+import { renderSignedInApp, runActionAndFlush } from "../../support/renderApp";
 
 const trip = createTrip({ id: DEFAULT_TRIP_ID });
 
@@ -9,16 +15,50 @@ const getHeadings = () => screen.getAllByRole("heading").map((heading) => headin
 const getUpNextTitles = () =>
   screen.getAllByTestId("up-next-title").map((title) => title.props.children);
 
-it("groups trips as Ongoing, Upcoming and Past", async () => {
-  const past = createTrip({ startDate: "2026-05-01", endDate: "2026-05-02" });
-  const ongoing = createTrip({ startDate: "2027-01-01" });
-  await renderSignedInApp({ trip: [past, trip, ongoing] });
-  expect(getHeadings()).toEqual(["Trips", "Up next", "Ongoing", "Upcoming", "Past"]);
+describe("with a past, an ongoing and an upcoming trip", () => {
+  beforeEach(() =>
+    renderSignedInApp({
+      trip: [
+        createTrip({ name: "Peru", startDate: "2026-05-01", endDate: "2026-05-02" }),
+        createTrip({ name: "Laos" }),
+        createTrip({ name: "Nepal", startDate: "2027-01-01", endDate: "2027-01-20" }),
+      ],
+    }),
+  );
+
+  it("lists each trip under its heading", () => {
+    const texts = screen.getAllByText(/^(Ongoing|Upcoming|Past|Peru|Laos|Nepal)$/).slice(-6);
+    expect(texts.map((text) => text.props.children)).toEqual([
+      "Ongoing",
+      "Nepal",
+      "Upcoming",
+      "Laos",
+      "Past",
+      "Peru",
+    ]);
+  });
+
+  it("shows the ongoing trip in Up next", () => {
+    expect(screen.getByRole("heading", { name: "Up next" })).toBeOnTheScreen();
+    expect(screen.getByText("Day 9 of 20")).toBeOnTheScreen();
+  });
 });
 
-it("has no Up next card with only past trips", async () => {
+it("shows a trip's name, dates, packed count and spending in its row", async () => {
+  await renderSignedInApp({
+    trip: [{ ...trip, budget: "500.00" }],
+    packingItem: [createPackingItem({ packed: true }), createPackingItem()],
+    expense: [createExpense()],
+  });
+  await screen.findByLabelText("Packed 1/2");
+  expect(screen.getByTestId("trip-row")).toHaveTextContent(
+    /Northern Thailand1 – 5 Mar.*1\/2.*€10.00 \/ €500.00/,
+  );
+});
+
+it("replaces Up next with a prompt when every trip is past", async () => {
   await renderSignedInApp({ trip: [trip] }, "2027-03-06T00:00");
-  expect(getHeadings()).not.toContain("Up next");
+  expect(getHeadings()).toEqual(["Trips", "Where to next?", "Past"]);
 });
 
 it("shows the nearest upcoming trip with a countdown and its first day", async () => {
@@ -66,6 +106,6 @@ it("shows the next day when midnight passes", async () => {
     { trip: [trip], itineraryItem: items },
     "2027-03-01T23:59",
   );
-  await runAndSettle(() => clock.advanceTime(60_000));
+  await runActionAndFlush(() => clock.advanceTime(60_000));
   expect(getUpNextTitles()).toEqual(["Tuesday"]);
 });

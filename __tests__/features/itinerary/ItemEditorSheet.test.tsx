@@ -45,6 +45,13 @@ it("rejects a title of 81 emoji", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent(/80 characters/);
 });
 
+it("rejects a note of 501 characters", async () => {
+  await openItemEditor(createItineraryItem());
+  await enterText("Note", "x".repeat(501));
+  await pressButton("Save");
+  expect(screen.getByRole("alert")).toHaveTextContent(/500 characters/);
+});
+
 it("never queues U+0000", async () => {
   const device = await openNewItemEditor();
   await enterText("Title", "Night\u0000 market");
@@ -82,6 +89,15 @@ it("moves an item through the Day field", async () => {
   await pressControl("radio", / 4 March 2027/);
   await pressButton("Save");
   expect(listSentRecords(device)).toMatchObject([{ date: "2027-03-04" }]);
+});
+
+it("reverts a move through the Day field on Undo", async () => {
+  const device = await openItemEditor(createItineraryItem());
+  await pressButton(/^Day:/);
+  await pressButton("Unscheduled");
+  await pressButton("Save");
+  await pressButton("Undo");
+  expect(listSentRecords(device)).toMatchObject([{ date: null }, { date: "2027-03-01" }]);
 });
 
 it("keeps the date of an item outside the trip when its title is edited", async () => {

@@ -10,13 +10,15 @@ import {
   DEFAULT_TRIP_ID,
 } from "../../../dev/demo/factories";
 import {
+  enterText,
   listSentRecords,
   openFirstTrip,
+  openTab,
   pressButton,
   pressControl,
   renderSignedInApp,
   runAccessibilityAction,
-  runAndSettle,
+  runActionAndFlush,
 } from "../../support/renderApp";
 
 async function openItinerary(items: ItineraryItem[], overrides: Partial<Trip> = {}, time?: string) {
@@ -26,6 +28,7 @@ async function openItinerary(items: ItineraryItem[], overrides: Partial<Trip> = 
   return device;
 }
 
+const getListProps = () => screen.UNSAFE_getByType(DraggableFlatList).props;
 const getRow = (title: string) => screen.getByRole("button", { name: title });
 
 function getRowLabels() {
@@ -52,7 +55,7 @@ it("moves the Next mark when an item's time passes", async () => {
     "2027-03-01T09:00",
   );
   expect(getRowLabels()).toEqual(["A, 09:00, Next", "B, 12:00"]);
-  await runAndSettle(() => clock.advanceTime(60_000));
+  await runActionAndFlush(() => clock.advanceTime(60_000));
   expect(getRowLabels()).toEqual(["A, 09:00", "B, 12:00, Next"]);
 });
 
@@ -63,9 +66,8 @@ it("names the month in the day strip where it changes", async () => {
 
 it("gives haptics on lift and on drop", async () => {
   const { playHapticEffect } = await openItinerary(createDayItems(["A", "B"]));
-  const getListProps = () => screen.UNSAFE_getByType(DraggableFlatList).props;
-  await runAndSettle(() => getListProps().onDragBegin(1));
-  await runAndSettle(() => getListProps().onDragEnd({ from: 1, to: 2 }));
+  await runActionAndFlush(() => getListProps().onDragBegin(1));
+  await runActionAndFlush(() => getListProps().onDragEnd({ from: 1, to: 2 }));
   expect(playHapticEffect.mock.calls).toEqual([["lift"], ["drop"]]);
 });
 
@@ -127,10 +129,54 @@ describe("Stay an extra day", () => {
   });
 });
 
-it("moves all of a day's items to Unscheduled", async () => {
-  await openItinerary(createDayItems(["A 09:00", "B"]));
-  await pressButton("Options for Day 1");
-  await pressButton("Move all plans to…");
-  await pressButton("Unscheduled");
-  expect(screen.getByRole("radio", { name: "Unscheduled, 2 plans" })).toBeOnTheScreen();
+describe("Move all plans to Unscheduled", () => {
+  beforeEach(async () => {
+    await openItinerary(createDayItems(["A 09:00", "B"]));
+    await pressButton("Options for Day 1");
+    await pressButton("Move all plans to…");
+    await pressButton("Unscheduled");
+  });
+
+  it("moves every item of the day", () => {
+    expect(screen.getByRole("radio", { name: "Unscheduled, 2 plans" })).toBeOnTheScreen();
+  });
+
+  it("is reverted by one Undo", async () => {
+    await pressButton("Undo");
+    expect(screen.getByRole("radio", { name: "Unscheduled, 0 plans" })).toBeOnTheScreen();
+  });
+});
+
+it("adds an undated item from Unscheduled", async () => {
+  const device = await openItinerary([]);
+  await pressButton("Add to Unscheduled");
+  await enterText("Title", "Cooking class");
+  await pressButton("Save");
+  expect(listSentRecords(device)).toMatchObject([{ title: "Cooking class", date: null }]);
+});
+
+it("says that a move to Unscheduled cleared the date and kept the time", async () => {
+  await openItinerary(createDayItems(["A 09:00"]), { endDate: "2027-03-01" });
+  await runAccessibilityAction(getRow("A"), "moveDown");
+  expect(screen.getByText("Moved to Unscheduled, with its time but no date")).toBeOnTheScreen();
+});
+
+it("returns to the same day after a visit to another tab", async () => {
+  await openItinerary([]);
+  await pressControl("radio", /^Day 4,/);
+  await openTab("Budget");
+  await openTab("Itinerary");
+  expect(screen.getByRole("radio", { name: /^Day 4,/ })).toBeChecked();
+});
+
+it("collapses the header only after the finger that scrolls is lifted", async () => {
+  await openItinerary([]);
+  await runActionAndFlush(() => getListProps().onScrollBeginDrag());
+  await runActionAndFlush(() => getListProps().onScrollOffsetChange(100));
+  expect(screen.getByText(/· 5 days/)).toBeOnTheScreen();
+
+  await runActionAndFlush(() =>
+    getListProps().onScrollEndDrag({ nativeEvent: { contentOffset: { y: 100 } } }),
+  );
+  expect(screen.queryByText(/· 5 days/)).toBeNull();
 });

@@ -43,6 +43,32 @@ it("shows 0/0 and no bar for an empty list", async () => {
   expect(screen.queryByRole("progressbar")).toBeNull();
 });
 
+it("groups items under their category", async () => {
+  await openPacking([
+    createPackingItem({ name: "Padlock", category: "gear", order: 0 }),
+    createPackingItem({ packed: true }),
+  ]);
+  const texts = screen.getAllByText(/^(Clothes|Gear|Socks|Padlock)$/).slice(-4);
+  expect(texts.map((text) => text.props.children)).toEqual(["Clothes", "Socks", "Gear", "Padlock"]);
+});
+
+it("fills half of the bar when half of the items are packed", async () => {
+  await openPacking([createPackingItem({ packed: true }), createPackingItem()]);
+  expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 50 });
+});
+
+it("shows an item's quantity", async () => {
+  await openPacking([createPackingItem({ quantity: 4 })]);
+  expect(screen.getByText("×4")).toBeOnTheScreen();
+});
+
+it("adds no item for a blank name", async () => {
+  await openPacking();
+  await enterText("Add an item", "  ");
+  await pressButton("Add item");
+  expect(getItemNames()).toEqual([]);
+});
+
 it("keeps a checked item's row at its index", async () => {
   await openPacking(createPackingItems(["Socks", "Hat"]));
   await pressControl("checkbox", "Socks");
@@ -122,6 +148,21 @@ describe("Copy from trip", () => {
     await openPacking();
     await pressButton("Copy from trip");
     expect(screen.getByText("No other lists yet")).toBeOnTheScreen();
+  });
+
+  it("gives a copy a new id, and the source's category and quantity", async () => {
+    const source = createPackingItem({ tripId: otherTrip.id, category: "gear", quantity: 3 });
+    const device = await openPacking([source]);
+    await pressButton("Copy from trip");
+    await pressButton("Peru");
+    expect(listSentRecords(device)).toMatchObject([
+      {
+        id: expect.not.stringMatching(source.id),
+        tripId: DEFAULT_TRIP_ID,
+        category: "gear",
+        quantity: 3,
+      },
+    ]);
   });
 
   it("is reverted by one Undo", async () => {

@@ -7,7 +7,7 @@ import {
   openFirstTrip,
   pressButton,
   renderSignedInApp,
-  runAndSettle,
+  runActionAndFlush,
 } from "../../support/renderApp";
 import { getMapProps, panMap } from "../spots/renderSpotsTab";
 
@@ -52,14 +52,14 @@ it("opens at the trip's last destination", async () => {
 
 it("centres the map on a long press", async () => {
   await openDestinationPicker();
-  await runAndSettle(() => getMapProps().onLongPress(POSITION));
+  await runActionAndFlush(() => getMapProps().onLongPress(POSITION));
   expect(getMapProps().targetRegion).toMatchObject(POSITION);
 });
 
 it("keeps the typed name through a map failure and Retry", async () => {
   await openDestinationPicker();
   await enterText("Place name", "Pai");
-  await runAndSettle(getMapProps().onLoadFailure);
+  await runActionAndFlush(getMapProps().onLoadFailure);
   await pressButton("Retry");
   expect(screen.getByLabelText("Place name")).toHaveDisplayValue("Pai");
 });

@@ -1,6 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { enterText, pressButton, renderSignedInApp } from "../../support/renderApp";
+import {
+  enterText,
+  listSentRecords,
+  pressButton,
+  pressControl,
+  renderSignedInApp,
+} from "../../support/renderApp";
 
 const PAI = { name: "Pai", lat: 19.36, lon: 98.44, countryCode: "TH", region: "Mae Hong Son" };
 
@@ -21,6 +27,20 @@ it("suggests the trip's name from a chosen place", async () => {
   await searchDestination("pai");
   await pressButton("Pai, Mae Hong Son, Thailand");
   expect(screen.getByLabelText("Trip name")).toHaveDisplayValue("Pai");
+});
+
+it("saves a destination with its position and country", async () => {
+  const device = await openNewTripEditor();
+  await searchDestination("pai");
+  await pressButton("Pai, Mae Hong Son, Thailand");
+  for (const fieldName of [/^Start date:/, /^End date:/]) {
+    await pressButton(fieldName);
+    await pressControl("radio", / 20 January 2027/);
+  }
+  await pressButton("Save");
+  expect(listSentRecords(device)).toMatchObject([
+    { destinations: [{ name: "Pai", lat: 19.36, lon: 98.44, countryCode: "TH", order: 0 }] },
+  ]);
 });
 
 it("keeps a typed trip name when a place is chosen", async () => {

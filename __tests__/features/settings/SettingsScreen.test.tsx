@@ -8,7 +8,7 @@ import {
   pressButton,
   renderSignedInApp,
   restartApp,
-  runAndSettle,
+  runActionAndFlush,
 } from "../../support/renderApp";
 import { SIGNED_IN_EMAIL } from "../../support/storeSignedInAccount";
 
@@ -47,7 +47,7 @@ it("keeps a new display name after a restart", async () => {
 
 it("says that saving the display name needs a connection", async () => {
   const { connectivity } = await openSettings();
-  await runAndSettle(() => connectivity.setOnline(false));
+  await runActionAndFlush(() => connectivity.setOnline(false));
   await saveDisplayName("Slow boat");
   expect(screen.getByRole("alert")).toHaveTextContent("No connection");
 });
@@ -71,7 +71,7 @@ it("uses the default currency for a new trip", async () => {
 
 it("explains the offline sync status", async () => {
   const { connectivity } = await openSettings();
-  await runAndSettle(() => connectivity.setOnline(false));
+  await runActionAndFlush(() => connectivity.setOnline(false));
   await pressButton("Sync, Offline");
   expect(screen.getByText(/will sync when there's a connection/)).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ describe("Download my data", () => {
 
   it("is hidden when the server has no object store", async () => {
     await openSettings({ "GET /features": () => ({ status: 200, data: { dataExport: false } }) });
-    await runAndSettle();
+    await runActionAndFlush();
     expect(screen.queryByText("Download my data")).toBeNull();
   });
 });
@@ -134,7 +134,7 @@ describe("Delete my account and data", () => {
 
   it("keeps the account when the device is offline", async () => {
     const { connectivity, tokenStorage } = await openSettings();
-    await runAndSettle(() => connectivity.setOnline(false));
+    await runActionAndFlush(() => connectivity.setOnline(false));
     await confirmDeletion("DELETE");
     expect(screen.getByRole("alert")).toHaveTextContent("No connection");
     expect(await tokenStorage.readToken()).not.toBeNull();

@@ -1,9 +1,16 @@
 import { screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 
 import { createTestSpot } from "./createTestSpot";
 import { listRequests, renderSpotsTab } from "./renderSpotsTab";
 import { createErrorResponse, type FakeResponse } from "../../../dev/fakes/createFakeApi";
-import { listSentRecords, openTab, pressButton, runAndSettle } from "../../support/renderApp";
+import {
+  listSentRecords,
+  openTab,
+  pressButton,
+  pressControl,
+  runActionAndFlush,
+} from "../../support/renderApp";
 
 const SPOT = createTestSpot();
 const PIN = /^Noodle stall, Food/;
@@ -11,7 +18,7 @@ const PIN = /^Noodle stall, Food/;
 async function openDetail(spot = SPOT) {
   const device = await renderSpotsTab([spot]);
   await pressButton(PIN);
-  await runAndSettle();
+  await runActionAndFlush();
   return device;
 }
 
@@ -68,7 +75,7 @@ it("does not cache an up-vote whose response arrives after sign-out", async () =
   await pressButton("Sign out");
   await screen.findByRole("button", { name: "Sign in" });
 
-  await runAndSettle(() => sendResponse({ status: 200, data: SPOT }));
+  await runActionAndFlush(() => sendResponse({ status: 200, data: SPOT }));
   expect(await sqlConnection.runStatement("SELECT id FROM cached_spots", [])).toEqual([]);
 });
 
@@ -82,21 +89,36 @@ it("removes a cached spot that the server no longer has", async () => {
 
 it("turns off voting and reporting while offline", async () => {
   const { connectivity } = await openDetail();
-  await runAndSettle(() => connectivity.setOnline(false));
+  await runActionAndFlush(() => connectivity.setOnline(false));
   expect(screen.getByRole("button", { name: "Up-vote · 4" })).toBeDisabled();
   expect(screen.getByRole("button", { name: "Report" })).toBeDisabled();
 });
 
 it("copies the name and position to an itinerary item while offline", async () => {
   const device = await openDetail();
-  await runAndSettle(() => device.connectivity.setOnline(false));
+  await runActionAndFlush(() => device.connectivity.setOnline(false));
   await pressButton("Add to itinerary");
   await pressButton(/^Northern Thailand,/);
   await pressButton("Unscheduled");
-  await runAndSettle(() => device.connectivity.setOnline(true));
+  await runActionAndFlush(() => device.connectivity.setOnline(true));
   expect(listSentRecords(device)).toMatchObject([
     { title: SPOT.name, date: null, lat: SPOT.lat, lon: SPOT.lon, spotId: SPOT.id },
   ]);
+});
+
+it("gives the itinerary item the chosen day", async () => {
+  const device = await openDetail();
+  await pressButton("Add to itinerary");
+  await pressButton(/^Northern Thailand,/);
+  await pressControl("radio", / 2 March 2027/);
+  expect(listSentRecords(device)).toMatchObject([{ date: "2027-03-02" }]);
+});
+
+it("opens the maps app at the spot's position", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  await openDetail();
+  await pressButton("Directions");
+  expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/=18.7904,98.9847$/));
 });
 
 it("leads from Add to itinerary to the Trip editor when there is no trip", async () => {

@@ -5,7 +5,7 @@ import type { Spot } from "@/shared/api/types";
 import { createTestSpot } from "./createTestSpot";
 import { getMapProps, listRequests, panMap, renderSpotsTab } from "./renderSpotsTab";
 import { createErrorResponse } from "../../../dev/fakes/createFakeApi";
-import { enterText, pressButton, pressControl, runAndSettle } from "../../support/renderApp";
+import { enterText, pressButton, pressControl, runActionAndFlush } from "../../support/renderApp";
 
 const POSITION = { lat: 18.8, lon: 98.99 };
 const PAI = { name: "Pai", lat: 19.36, lon: 98.44, countryCode: "TH", region: "Mae Hong Son" };
@@ -18,7 +18,7 @@ async function openFilledEditor() {
     serverSpots.push(createTestSpot(body));
     return { status: 201, data: serverSpots.at(-1) };
   };
-  await runAndSettle(() => getMapProps().onLongPress(POSITION));
+  await runActionAndFlush(() => getMapProps().onLongPress(POSITION));
   await enterText("Name", "Sunset rock");
   await enterText("Description", "Worth the walk.");
   return device;

@@ -6,7 +6,7 @@ import { WORLD_REGION } from "@/shared/utils/geo";
 import { CHIANG_MAI, createTestSpot } from "./createTestSpot";
 import { advanceTimers, getMapProps, listRequests, panMap, renderSpotsTab } from "./renderSpotsTab";
 import { createErrorResponse, type FakeResponse } from "../../../dev/fakes/createFakeApi";
-import { pressButton, pressControl, runAndSettle } from "../../support/renderApp";
+import { openTab, pressButton, pressControl, runActionAndFlush } from "../../support/renderApp";
 
 const PIN = { name: "Noodle stall, Food" };
 const NEARBY = { lat: 18.8, lon: 98.99 };
@@ -24,13 +24,20 @@ describe("map", () => {
     expect(screen.queryByRole("button", PIN)).toBeNull();
   });
 
+  it("requests only the selected category", async () => {
+    const device = await renderSpotsTab();
+    await pressControl("radio", "Stay");
+    await advanceTimers();
+    expect(listRequests(device, "GET /spots").at(-1)?.params.category).toBe("stay");
+  });
+
   it("lists the spots of a cluster that no zoom level separates", async () => {
     await renderSpotsTab([createTestSpot(), createTestSpot({ name: "Roti cart" })]);
     await pressButton("2 spots");
     expect(screen.getByRole("button", { name: "Roti cart, Food · Cheap" })).toBeOnTheScreen();
   });
 
-  it("sends one request for several quick moves", async () => {
+  it("debounces region changes into one request", async () => {
     const device = await renderSpotsTab();
     device.fakeApi.requests.length = 0;
     await panMap({ lat: 19, lon: 99 });
@@ -51,7 +58,7 @@ describe("map", () => {
     await panMap(CHIANG_MAI);
     await advanceTimers();
 
-    await runAndSettle(() => sendStaleResponse({ status: 200, data: [] }));
+    await runActionAndFlush(() => sendStaleResponse({ status: 200, data: [] }));
     expect(screen.getByRole("button", PIN)).toBeOnTheScreen();
   });
 
@@ -60,7 +67,7 @@ describe("map", () => {
       createTestSpot({ id: "a", name: "Far", lat: CHIANG_MAI.lat + 0.1 }),
       createTestSpot({ id: "b", name: "Near", lat: CHIANG_MAI.lat + 0.002 }),
     ]);
-    await runAndSettle(getMapProps().onLoadFailure);
+    await runActionAndFlush(getMapProps().onLoadFailure);
     const [firstRow, secondRow] = await screen.findAllByTestId("spot-row");
     expect(firstRow).toHaveAccessibleName("Near, Food · Cheap · 220 m, 4 up-votes");
     expect(secondRow).toHaveAccessibleName("Far, Food · Cheap · 11 km, 4 up-votes");
@@ -84,7 +91,7 @@ describe("map", () => {
 });
 
 describe("Near me", () => {
-  it("is the only thing that requests the position", async () => {
+  it("is the only control that requests the position", async () => {
     const { location } = await renderSpotsTab();
     expect(location.requestCount).toBe(0);
     await pressButton("Near me");
@@ -98,6 +105,18 @@ describe("Near me", () => {
     await pressButton("Near me");
     expect(getMapProps().targetRegion).not.toBe(previousTarget);
     expect(getMapProps().targetRegion).toEqual(WORLD_REGION);
+  });
+
+  it("does not store the position", async () => {
+    const { location, sqlConnection } = await renderSpotsTab([createTestSpot()]);
+    const runStatement = jest.spyOn(sqlConnection, "runStatement");
+    location.result = { status: "found", position: { lat: 18.7777, lon: 98.9999 } };
+    await pressButton("Near me");
+    await advanceTimers();
+
+    const writeStatements = runStatement.mock.calls.filter(([sql]) => /^(insert|update)/.test(sql));
+    expect(writeStatements).not.toEqual([]);
+    expect(JSON.stringify(writeStatements)).not.toMatch(/18\.7777|98\.9999/);
   });
 
   it("opens the system settings from the hint", async () => {
@@ -121,7 +140,7 @@ describe("Near me", () => {
 describe("offline", () => {
   async function renderOfflineTab() {
     const device = await renderSpotsTab([createTestSpot()]);
-    await runAndSettle(() => device.connectivity.setOnline(false));
+    await runActionAndFlush(() => device.connectivity.setOnline(false));
     return device;
   }
 
@@ -133,8 +152,9 @@ describe("offline", () => {
 
   it("explains that a long press needs a connection", async () => {
     await renderOfflineTab();
-    await runAndSettle(() => getMapProps().onLongPress(NEARBY));
+    await runActionAndFlush(() => getMapProps().onLongPress(NEARBY));
     expect(screen.getByText("Adding a spot needs a connection.")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Name")).toBeNull();
   });
 
   it("moves to another destination of the trip", async () => {
@@ -147,7 +167,7 @@ describe("offline", () => {
   it("removes a deleted spot after reconnecting", async () => {
     const { connectivity, fakeApi } = await renderOfflineTab();
     fakeApi.handlers["GET /spots"] = () => ({ status: 200, data: [] });
-    await runAndSettle(() => connectivity.setOnline(true));
+    await runActionAndFlush(() => connectivity.setOnline(true));
     expect(await screen.findByText("No spots here yet")).toBeOnTheScreen();
   });
 
@@ -162,4 +182,12 @@ describe("offline", () => {
     await advanceTimers(UNREACHABLE_RETRY_MS);
     expect(screen.getByRole("button", { name: "Add" })).toBeEnabled();
   });
+});
+
+it("clears the cached spots on sign-out", async () => {
+  const { sqlConnection } = await renderSpotsTab([createTestSpot()]);
+  await screen.findByRole("button", PIN);
+  await openTab("Settings");
+  await pressButton("Sign out");
+  expect(await sqlConnection.runStatement("SELECT id FROM cached_spots", [])).toEqual([]);
 });

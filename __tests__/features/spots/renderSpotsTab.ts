@@ -9,7 +9,7 @@ import { CHIANG_MAI } from "./createTestSpot";
 import { createDestinations, createTrip } from "../../../dev/demo/factories";
 import { FakeMapView } from "../../../dev/fakes/FakeMapView";
 import type { TestDevice } from "../../support/createTestDevice";
-import { openTab, renderSignedInApp, runAndSettle } from "../../support/renderApp";
+import { openTab, renderSignedInApp, runActionAndFlush } from "../../support/renderApp";
 
 const UPCOMING_TRIP = createTrip({
   destinations: createDestinations([
@@ -26,7 +26,7 @@ export async function renderSpotsTab(spots: Spot[] = [], trips = [UPCOMING_TRIP]
   handlers["GET /spots/duplicates"] = () => ({ status: 200, data: [] });
   for (const spot of spots) handlers[`GET /spots/${spot.id}`] = () => ({ status: 200, data: spot });
   await openTab("Spots");
-  await runAndSettle();
+  await runActionAndFlush();
   return device;
 }
 
@@ -36,12 +36,12 @@ export function getMapProps() {
 }
 
 export async function panMap(center: Position) {
-  await runAndSettle(() => getMapProps().onRegionChange(createRegion(center, MAP_SPANS.town)));
+  await runActionAndFlush(() => getMapProps().onRegionChange(createRegion(center, MAP_SPANS.town)));
 }
 
 export async function advanceTimers(durationMs = REFRESH_DEBOUNCE_MS) {
-  await runAndSettle(() => jest.advanceTimersByTime(durationMs));
-  await runAndSettle();
+  await runActionAndFlush(() => jest.advanceTimersByTime(durationMs));
+  await runActionAndFlush();
 }
 
 export function listRequests({ fakeApi }: TestDevice, route: string) {

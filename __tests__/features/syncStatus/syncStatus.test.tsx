@@ -7,21 +7,21 @@ import {
   createSyncResponse,
   type FakeApi,
 } from "../../../dev/fakes/createFakeApi";
-import { createTestDevice } from "../../support/createTestDevice";
+import { createTestDevice, type TestDevice } from "../../support/createTestDevice";
 import {
   enterText,
   openFirstTrip,
   pressButton,
   renderApp,
   renderSignedInApp,
-  runAndSettle,
+  runActionAndFlush,
 } from "../../support/renderApp";
 import { storeSignedInAccount, SYNCED_AT } from "../../support/storeSignedInAccount";
 
 type Handler = FakeApi["handlers"][string];
 
-const respondNever = () => new Promise<never>(() => {});
-const respondUnavailable = () => createErrorResponse(503, "database_unavailable");
+const createPendingResponse = () => new Promise<never>(() => {});
+const createUnavailableResponse = () => createErrorResponse(503, "database_unavailable");
 
 async function addItemWithHandler(handler: Handler) {
   const device = await renderSignedInApp({ trip: [createTrip()] });
@@ -42,25 +42,35 @@ async function renderBeforeFirstPull(handler: Handler) {
 }
 
 it("shows Syncing while a change is being sent", async () => {
-  await addItemWithHandler(respondNever);
+  await addItemWithHandler(createPendingResponse);
   await pressButton("Back");
   expect(screen.getByText("Syncing")).toBeOnTheScreen();
 });
 
-it("shows Offline with the number of waiting changes", async () => {
-  await addItemWithHandler(respondUnavailable);
+it("shows Offline with the number of pending changes", async () => {
+  await addItemWithHandler(createUnavailableResponse);
   await pressButton("Back");
   expect(screen.getByText("Offline · 1 waiting")).toBeOnTheScreen();
 });
 
-it("shows a banner after 5 failed attempts, until Retry succeeds", async () => {
-  const { clock, fakeApi } = await addItemWithHandler(respondUnavailable);
-  for (let retry = 0; retry < 4; retry++) await runAndSettle(() => clock.advanceTime(30_000));
-  expect(screen.getByText("Some changes couldn't sync")).toBeOnTheScreen();
+describe("after 5 failed attempts", () => {
+  let device: TestDevice;
 
-  fakeApi.handlers.PUT = () => ({ status: 200 });
-  await pressButton("Retry");
-  expect(screen.queryByText("Some changes couldn't sync")).toBeNull();
+  beforeEach(async () => {
+    device = await addItemWithHandler(createUnavailableResponse);
+    for (let retry = 0; retry < 4; retry++)
+      await runActionAndFlush(() => device.clock.advanceTime(30_000));
+  });
+
+  it("shows a banner", () => {
+    expect(screen.getByText("Some changes couldn't sync")).toBeOnTheScreen();
+  });
+
+  it("hides the banner when Retry succeeds", async () => {
+    device.fakeApi.handlers.PUT = () => ({ status: 200 });
+    await pressButton("Retry");
+    expect(screen.queryByText("Some changes couldn't sync")).toBeNull();
+  });
 });
 
 it("names a change that the server rejected", async () => {
@@ -77,8 +87,8 @@ it("reports a deletion that the server rejected", async () => {
 });
 
 it.each([
-  ["is running", respondNever, "Getting your trips…"],
-  ["has failed", respondUnavailable, "Your trips aren't here yet"],
+  ["is running", createPendingResponse, "Getting your trips…"],
+  ["has failed", createUnavailableResponse, "Your trips aren't here yet"],
 ])(
   "does not show Plan your first trip while the first pull %s",
   async (_state, handler, expectedText) => {
@@ -92,6 +102,6 @@ it("pulls on pull-to-refresh", async () => {
   const { clock, fakeApi } = await renderSignedInApp();
   const trips = [{ ...createTrip(), updatedAt: SYNCED_AT }];
   fakeApi.handlers["GET /sync"] = () => createSyncResponse(clock, { trips });
-  await runAndSettle(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+  await runActionAndFlush(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
   expect(screen.getByTestId("trip-row")).toHaveTextContent(/Northern Thailand/);
 });

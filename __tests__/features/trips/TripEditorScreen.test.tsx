@@ -45,6 +45,13 @@ it("shows each missing or invalid field on Save", async () => {
   ]);
 });
 
+it("rejects a name of 61 characters", async () => {
+  await openTripEditor();
+  await enterText("Trip name", "x".repeat(61));
+  await pressButton("Save");
+  expect(screen.getByRole("alert")).toHaveTextContent(/60 characters/);
+});
+
 it("saves a budget typed with a decimal comma", async () => {
   const device = await openTripEditor();
   await enterText("Budget", "1.234,50");
@@ -54,9 +61,7 @@ it("saves a budget typed with a decimal comma", async () => {
 
 it("asks for the budget again when the currency changes", async () => {
   await openTripEditor({ budget: "500.00" });
-  await pressButton(/^Currency:/);
-  await enterText("Search currencies", "baht");
-  await pressButton("THB");
+  await chooseCurrency("THB");
   expect(screen.getByLabelText("Budget")).toHaveDisplayValue("");
   expect(screen.getByRole("alert")).toHaveTextContent(/Enter it again in THB/);
 });
@@ -107,6 +112,14 @@ it.each([
   await pressButton("Save");
   await pressButton(choice);
   expect(listSentRecords(device)).toMatchObject(expectedRecords);
+});
+
+it("does not ask about moving items when none has a date", async () => {
+  const device = await openTripEditor({}, [createItineraryItem({ date: null })]);
+  await setDate("Start date", "3 March");
+  await setDate("End date", "7 March");
+  await pressButton("Save");
+  expect(listSentRecords(device)).toMatchObject([{ startDate: "2027-03-03" }]);
 });
 
 it("asks before discarding edits", async () => {

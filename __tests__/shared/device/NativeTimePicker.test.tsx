@@ -5,7 +5,7 @@ import { NativeTimePicker } from "@/shared/device/NativeTimePicker";
 
 import { createTrip } from "../../../dev/demo/factories";
 import { createTestDevice } from "../../support/createTestDevice";
-import { openFirstTrip, pressButton, renderApp, runAndSettle } from "../../support/renderApp";
+import { openFirstTrip, pressButton, renderApp, runActionAndFlush } from "../../support/renderApp";
 import { storeSignedInAccount } from "../../support/storeSignedInAccount";
 
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
@@ -19,7 +19,7 @@ it("puts the local time from the system picker in the Time field", async () => {
   await pressButton(/^Time:/);
 
   const picker = screen.UNSAFE_getByProps({ mode: "time" });
-  await runAndSettle(() => fireEvent(picker, "valueChange", {}, new Date(2020, 5, 15, 18, 5)));
+  await runActionAndFlush(() => fireEvent(picker, "valueChange", {}, new Date(2020, 5, 15, 18, 5)));
   if (Platform.OS === "ios") await pressButton("Done");
 
   expect(screen.getByRole("button", { name: "Time: 18:05" })).toBeOnTheScreen();

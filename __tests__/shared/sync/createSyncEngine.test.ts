@@ -10,22 +10,22 @@ import { startSyncEngine } from "../../support/startSyncEngine";
 
 const SERVER_ERROR = createErrorResponse(500, "internal_error");
 
-const toCreation = (record: ItineraryItem) =>
+const buildCreateChange = (record: ItineraryItem) =>
   ({ entity: "itineraryItem", op: "create", record }) as const;
 
 /** Queues one new item, and syncs once while the API answers every write with `response`. */
 async function pushItemWithResponse(response: FakeResponse) {
   const device = await startSyncEngine();
   device.fakeApi.handlers.PUT = () => response;
-  await device.storeChanges(toCreation(createItineraryItem()));
+  await device.storeChanges(buildCreateChange(createItineraryItem()));
   await device.engine.requestSync();
   return device;
 }
 
 it("sends changes in order, then pulls", async () => {
   const device = await startSyncEngine();
-  await device.storeChanges(toCreation(createItineraryItem({ id: "b", tripId: "t" })));
-  await device.storeChanges(toCreation(createItineraryItem({ id: "a", tripId: "t" })));
+  await device.storeChanges(buildCreateChange(createItineraryItem({ id: "b", tripId: "t" })));
+  await device.storeChanges(buildCreateChange(createItineraryItem({ id: "a", tripId: "t" })));
   await device.engine.requestSync();
   expect(device.listRequestedRoutes()).toEqual([
     "PUT /trips/t/days/items/b",
@@ -59,14 +59,14 @@ it("reports a rejected change once", async () => {
 it.each([
   ["a 5xx", SERVER_ERROR],
   ["a 429", { ...SERVER_ERROR, status: 429 }],
-  ["a Wi-Fi sign-in page", { status: 200, data: "<html>", headers: {} }],
+  ["a captive portal", { status: 200, data: "<html>", headers: {} }],
   ["a proxy's 404", { status: 404, data: { code: "not_found", message: "" }, headers: {} }],
 ])("keeps a change and counts the attempt after %s", async (_name, response) => {
   const device = await pushItemWithResponse(response);
   expect(await device.readQueue()).toMatchObject([{ attempts: 1 }]);
 });
 
-it("retries by itself after the backoff delay", async () => {
+it("retries automatically after the backoff delay", async () => {
   const device = await pushItemWithResponse(SERVER_ERROR);
   device.clock.advanceTime(1000);
   await new Promise(setImmediate);
@@ -93,7 +93,7 @@ it("is stalled from the fifth failed attempt", async () => {
 it("uses no attempts while offline", async () => {
   const device = await startSyncEngine();
   device.connectivity.setOnline(false);
-  await device.storeChanges(toCreation(createItineraryItem()));
+  await device.storeChanges(buildCreateChange(createItineraryItem()));
   await device.engine.requestSync();
   expect(await device.readQueue()).toMatchObject([{ attempts: 0 }]);
 });
@@ -107,7 +107,7 @@ it("pauses with the queue intact after a 401", async () => {
 
 it("does not report a pull of the device's own write as a change", async () => {
   const device = await startSyncEngine();
-  await device.storeChanges(toCreation(createItineraryItem()));
+  await device.storeChanges(buildCreateChange(createItineraryItem()));
   const itineraryItems = await device.readItems();
   device.fakeApi.handlers["GET /sync"] = () => createSyncResponse(device.clock, { itineraryItems });
   await device.engine.requestSync();

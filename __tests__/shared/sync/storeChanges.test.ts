@@ -4,13 +4,13 @@ import { startSyncEngine } from "../../support/startSyncEngine";
 
 const record = createItineraryItem();
 const entity = "itineraryItem";
-const rename = { entity, op: "update", record, fields: { title: "Day train" } } as const;
+const renameChange = { entity, op: "update", record, fields: { title: "Day train" } } as const;
 
 const startWithItem = () => startSyncEngine({ itineraryItem: [record] });
 
 it("queues the whole record with the current time", async () => {
   const device = await startWithItem();
-  await device.storeChanges(rename);
+  await device.storeChanges(renameChange);
   expect(await device.readQueue()).toMatchObject([
     {
       op: "update",
@@ -24,7 +24,7 @@ it("corrects updatedAt by the server's clock", async () => {
   const serverTime = "2027-01-08T10:00:00.000Z";
   device.fakeApi.handlers["GET /sync"] = () => createSyncResponse(device.clock, { serverTime });
   await device.engine.requestSync();
-  await device.storeChanges(rename);
+  await device.storeChanges(renameChange);
   expect(await device.readItems()).toMatchObject([{ updatedAt: serverTime }]);
 });
 
@@ -43,14 +43,14 @@ it("adds only 1 ms to the updatedAt of a renumbered record", async () => {
 
 it("queues nothing for a change without an effect", async () => {
   const device = await startWithItem();
-  await device.storeChanges({ ...rename, fields: { title: record.title } });
+  await device.storeChanges({ ...renameChange, fields: { title: record.title } });
   expect(await device.readQueue()).toEqual([]);
 });
 
 it("keeps the stored record when the transaction fails", async () => {
   const device = await startWithItem();
   device.sqlConnection.isDiskFull = true;
-  await expect(device.storeChanges(rename)).rejects.toThrow();
+  await expect(device.storeChanges(renameChange)).rejects.toThrow();
   expect(await device.readItems()).toMatchObject([record]);
 });
 
@@ -59,4 +59,15 @@ it("refuses the 501st trip", async () => {
   await expect(
     device.storeChanges({ entity: "trip", op: "create", record: createTrip() }),
   ).rejects.toThrow("trip count (501) exceeds 500");
+});
+
+it("stores and queues none of an action's changes when the last one fails", async () => {
+  const device = await startSyncEngine({
+    trip: Array.from({ length: 500 }, () => createTrip()),
+    itineraryItem: [record],
+  });
+  await expect(
+    device.storeChanges(renameChange, { entity: "trip", op: "create", record: createTrip() }),
+  ).rejects.toThrow();
+  expect([await device.readItems(), await device.readQueue()]).toMatchObject([[record], []]);
 });

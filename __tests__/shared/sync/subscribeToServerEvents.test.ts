@@ -38,7 +38,7 @@ it("reconnects after the stream ends", async () => {
   expect(connections).toHaveLength(2);
 });
 
-it("reconnects after 60 s of silence", async () => {
+it("reconnects after an idle timeout of 60 s", async () => {
   const { connections, advanceTime } = createSubscription();
   await advanceTime(60_000);
   await advanceTime(1000);

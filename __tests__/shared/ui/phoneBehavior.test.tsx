@@ -9,8 +9,14 @@ import {
   openFirstTrip,
   pressButton,
   renderSignedInApp,
-  runAndSettle,
+  runActionAndFlush,
 } from "../../support/renderApp";
+
+function setFontScale(fontScale: number) {
+  return runActionAndFlush(() =>
+    Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } }),
+  );
+}
 
 beforeEach(async () => {
   await renderSignedInApp({
@@ -24,13 +30,19 @@ it.each([
   [1, 62],
   [2, 101],
 ])("at font scale %i, an itinerary row is %i high", async (fontScale, height) => {
-  await runAndSettle(() => Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } }));
+  await setFontScale(fontScale);
   expect(screen.getByTestId("itinerary-item")).toHaveStyle({ height });
+});
+
+it("limits the line height together with the font size", async () => {
+  await setFontScale(3);
+  expect(screen.getByText("Night train")).toHaveStyle({ fontSize: 30, lineHeight: 42 });
 });
 
 if (Platform.OS === "android") {
   describe("the back button", () => {
-    const pressBackButton = () => runAndSettle(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    const pressBackButton = () =>
+      runActionAndFlush(() => DeviceEventEmitter.emit("hardwareBackPress"));
 
     it("closes a sheet and stays on its screen", async () => {
       await pressButton("Add plan");

@@ -8,7 +8,7 @@ import {
   pressButton,
   renderSignedInApp,
   runAccessibilityAction,
-  runAndSettle,
+  runActionAndFlush,
 } from "../../support/renderApp";
 
 const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibility);
@@ -39,7 +39,7 @@ it("announces a repeated toast each time, with its Undo", async () => {
 
 it("focuses the heading of a sheet once it has opened", async () => {
   await pressButton("Add plan");
-  await runAndSettle(() => jest.advanceTimersByTime(1000));
+  await runActionAndFlush(() => jest.advanceTimersByTime(1000));
   expect(getFocusedProps().role).toBe("heading");
 });
 

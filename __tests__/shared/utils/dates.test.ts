@@ -1,5 +1,5 @@
 import { getLocalDate, listDates } from "@/shared/utils/dates";
-import { formatDateRange, formatDateWithWeekday, formatTime } from "@/shared/utils/formatDates";
+import { formatDateRange } from "@/shared/utils/formatDates";
 import { getTripState } from "@/shared/utils/tripDates";
 
 import { createTrip } from "../../../dev/demo/factories";
@@ -38,6 +38,9 @@ it.each(["Asia/Bangkok", "America/New_York"])(
   "formats a date and time unconverted in %s",
   (timeZone) => {
     setTimeZone(timeZone);
+    // The formatters read the time zone when their module loads.
+    jest.resetModules();
+    const { formatDateWithWeekday, formatTime } = jest.requireActual("@/shared/utils/formatDates");
     expect([formatDateWithWeekday("2027-03-02"), formatTime("09:00")]).toEqual([
       "Tue 2 Mar",
       "09:00",

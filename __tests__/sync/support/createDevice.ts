@@ -27,7 +27,7 @@ export async function createDevice(
 ) {
   const connection = await openMemorySqlConnection();
   const connectivity = createFakeConnectivity();
-  // No retry timer fires, so a device syncs only when the test says so.
+  // No retry timer fires, so a device syncs only when a test requests it.
   const clock = { getTime, scheduleCallback: () => () => {} };
   const api = createApiClient(
     createHttpClient({ baseURL: serverUrl, proxy: false, adapter }),

@@ -4,7 +4,7 @@ import type { SyncedRecord } from "@/shared/sync/entities";
 import type { RecordChange } from "@/shared/sync/recordChanges";
 
 /**
- * A model of what every device must end up with: the last write to each record, in the order that
+ * A model of what every device must converge on: the last write to each record, in the order that
  * the writes happened. It uses no timestamp and none of the app's sync code.
  */
 export function createExpectedState() {

@@ -5,7 +5,7 @@ import type { Clock, FetchStream, Unsubscribe } from "@/shared/device/DeviceServ
 import { calculateRetryDelay } from "./calculateRetryDelay";
 
 /** The server sends a keep-alive comment every 25 s. */
-const SILENCE_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 
 type Options = {
   url: string;
@@ -33,8 +33,8 @@ export function subscribeToServerEvents({
     if (isSubscribed) cancelTimer = clock.scheduleCallback(callback, delayMs);
   }
 
-  function resetSilenceTimeout(): void {
-    replaceTimer(() => connection.abort(), SILENCE_TIMEOUT_MS);
+  function resetIdleTimeout(): void {
+    replaceTimer(() => connection.abort(), IDLE_TIMEOUT_MS);
   }
 
   function handleEvent(): void {
@@ -43,7 +43,7 @@ export function subscribeToServerEvents({
   }
 
   async function readEvents(): Promise<void> {
-    resetSilenceTimeout();
+    resetIdleTimeout();
     const headers = { Accept: "text/event-stream", Authorization: `Bearer ${token}` };
     const { status, body } = await fetchStream(url, { headers, signal: connection.signal });
     // The pull gets the same 401, and the sync engine reports it.
@@ -54,7 +54,7 @@ export function subscribeToServerEvents({
     const decoder = new TextDecoder();
     const parser = createParser({ onEvent: handleEvent });
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-      resetSilenceTimeout();
+      resetIdleTimeout();
       parser.feed(decoder.decode(chunk.value, { stream: true }));
     }
   }
