@@ -45,6 +45,7 @@ export function MarkerLayer({ markers, camera, size }: Props): ReactElement[] {
             aria-hidden
             variant="captionStrong"
             numberOfLines={2}
+            maxFontScale={1}
             style={[styles.title, styles[side]]}
           >
             {entry.marker.title}

@@ -13,7 +13,7 @@ import { TextField } from "@/shared/ui/form/TextField";
 import { FormSheet } from "@/shared/ui/overlay/FormSheet";
 import { useCurrentOverlay } from "@/shared/ui/overlay/OverlayContext";
 import { Text } from "@/shared/ui/Text";
-import { groupBy } from "@/shared/utils/collections";
+import { compareStrings, groupBy } from "@/shared/utils/collections";
 import { formatDecimalInput } from "@/shared/utils/formatMoney";
 import { parseDecimalInput } from "@/shared/utils/parseDecimalInput";
 import { formatCount } from "@/shared/utils/text";
@@ -55,7 +55,9 @@ type RateFormProps = { tripCurrency: string; expenses: Expense[]; lastRates: Rat
 function RateForm({ tripCurrency, expenses, lastRates }: RateFormProps): ReactElement {
   const { close } = useCurrentOverlay();
   const commitChanges = useCommitChanges();
-  const groups = [...groupBy(expenses, (expense) => expense.currency)];
+  const groups = [...groupBy(expenses, (expense) => expense.currency)].sort(([left], [right]) =>
+    compareStrings(left, right),
+  );
   const {
     control,
     handleSubmit,

@@ -34,7 +34,7 @@ export function TripRow({ trip, today }: Props): ReactElement {
         />
       </View>
       <View className="flex-1">
-        <Text variant="sectionTitle" numberOfLines={2} maxFontScale={1.5}>
+        <Text variant="sectionTitle" numberOfLines={2}>
           {trip.name}
         </Text>
         <Text variant="secondary" color="textMuted">

@@ -41,7 +41,11 @@ function Statistic({
   value: string;
 }): ReactElement {
   return (
-    <View role="img" aria-label={`${label} ${value}`} className="shrink flex-row gap-1.5">
+    <View
+      role="img"
+      aria-label={`${label} ${value}`}
+      className="shrink flex-row items-center gap-1.5"
+    >
       <Icon name={icon} size={16} color="textMuted" />
       <Text variant="secondary" color="textMuted" className="shrink">
         {value}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { ItemTime } from "@/features/itinerary/ItemTime";
 import { findNextTimedItem } from "@/features/itinerary/sortDayItems";
 import type { ItineraryItem } from "@/shared/sync/entities";
+import { useIsTextLarge } from "@/shared/theme/fontScale";
 import { Badge } from "@/shared/ui/Badge";
 import { Text } from "@/shared/ui/Text";
 import { useCurrentTime } from "@/shared/utils/useClock";
@@ -14,6 +15,7 @@ type Props = { dayItems: ItineraryItem[]; isToday: boolean };
 
 export function UpNextItems({ dayItems, isToday }: Props): ReactElement {
   const currentTime = useCurrentTime();
+  const titleLineCount = useIsTextLarge() ? 2 : 1;
   if (dayItems.length === 0) {
     return (
       <Text color="textMuted" className="py-1.5">
@@ -36,7 +38,7 @@ export function UpNextItems({ dayItems, isToday }: Props): ReactElement {
               testID="up-next-title"
               variant={item === nextItem ? "bodyStrong" : "body"}
               color={hasPassed ? "textMuted" : "text"}
-              numberOfLines={1}
+              numberOfLines={titleLineCount}
               className="flex-1 pr-2"
             >
               {item.title}

@@ -15,7 +15,7 @@ export const DAY_STRIP_HEIGHT = 71;
 const MIN_CHIP_WIDTH = 46;
 /** The Unscheduled chip, its gap and the strip's padding. */
 const RESERVED_WIDTH = 132;
-const MAX_CHIP_FONT_SCALE = 1.25;
+const MAX_CHIP_FONT_SCALE = 1.2;
 /** The number of earlier days kept in view before the active one. */
 const LEADING_CHIP_COUNT = 2;
 

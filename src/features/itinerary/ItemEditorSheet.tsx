@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
-import { View } from "react-native";
 
 import type { ItineraryItem, Trip } from "@/shared/sync/entities";
 import { useTripRecords } from "@/shared/sync/hooks";
@@ -24,7 +23,7 @@ import {
   itemFormSchema,
   toFormValues,
 } from "./itemFormSchema";
-import { DayField, PlaceField, TimeField } from "./ItemPickerFields";
+import { DayAndTimeFields, PlaceField } from "./ItemPickerFields";
 
 type Props = {
   trip: Trip;
@@ -121,10 +120,7 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
         isWrapping
         returnKeyType="done"
       />
-      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-        <DayField control={control} trip={trip} />
-        <TimeField control={control} />
-      </View>
+      <DayAndTimeFields control={control} trip={trip} />
       <PlaceField control={control} trip={trip} />
       <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
     </FormSheet>

@@ -1,13 +1,16 @@
 import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
+import { View } from "react-native";
 
 import { createPlaceRegion } from "@/features/places/createPlaceRegion";
 import { PlaceSearchSheet } from "@/features/places/PlaceSearchSheet";
 import { useOpenDirections } from "@/features/places/useOpenDirections";
 import { useRuntime } from "@/shared/RuntimeContext";
 import type { Trip } from "@/shared/sync/entities";
+import { useIsNarrowLayout } from "@/shared/theme/fontScale";
 import { Button } from "@/shared/ui/Button";
 import { PickerField } from "@/shared/ui/form/PickerField";
+import { IconButton } from "@/shared/ui/IconButton";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { isDateInRange } from "@/shared/utils/dates";
 import { formatDateWithWeekday, formatShortDate, formatTime } from "@/shared/utils/formatDates";
@@ -18,14 +21,29 @@ import { EMPTY_PLACE, type ItemFormOutput, type ItemFormValues } from "./itemFor
 
 const DEFAULT_TIME = "09:00";
 
-type Props = { control: Control<ItemFormValues, unknown, ItemFormOutput> };
+type Props = {
+  control: Control<ItemFormValues, unknown, ItemFormOutput>;
+  trip: Trip;
+  className?: string;
+};
 
 function formatDayValue(trip: Trip, date: string | null): string {
   if (date === null) return "Unscheduled";
   return isDateInRange(date, trip) ? formatDateWithWeekday(date) : `Was ${formatShortDate(date)}`;
 }
 
-export function DayField({ control, trip }: Props & { trip: Trip }): ReactElement {
+export function DayAndTimeFields({ control, trip }: Props): ReactElement {
+  const isStacked = useIsNarrowLayout();
+  const className = isStacked ? undefined : "flex-1";
+  return (
+    <View className={isStacked ? "gap-4" : "flex-row gap-3"}>
+      <DayField control={control} trip={trip} className={className} />
+      <TimeField control={control} className={className} />
+    </View>
+  );
+}
+
+function DayField({ control, trip, className }: Props): ReactElement {
   const { value, onChange } = useController({ control, name: "date" }).field;
   const openOverlay = useOpenOverlay();
   return (
@@ -38,12 +56,12 @@ export function DayField({ control, trip }: Props & { trip: Trip }): ReactElemen
           <DayPickerSheet title="Day" trip={trip} selectedDate={value} onSelect={onChange} />,
         )
       }
-      className="min-w-[152px] flex-1"
+      className={className}
     />
   );
 }
 
-export function TimeField({ control }: Props): ReactElement {
+function TimeField({ control, className }: Omit<Props, "trip">): ReactElement {
   const { value, onChange } = useController({ control, name: "time" }).field;
   const { TimePicker } = useRuntime().services;
   const openOverlay = useOpenOverlay();
@@ -57,12 +75,12 @@ export function TimeField({ control }: Props): ReactElement {
         openOverlay(<TimePicker initialTime={value ?? DEFAULT_TIME} onConfirm={onChange} />)
       }
       onClear={() => onChange(null)}
-      className="min-w-[152px] flex-1"
+      className={className}
     />
   );
 }
 
-export function PlaceField({ control, trip }: Props & { trip: Trip }): ReactElement {
+export function PlaceField({ control, trip }: Props): ReactElement {
   const { value, onChange } = useController({ control, name: "place" }).field;
   const openOverlay = useOpenOverlay();
   const openDirections = useOpenDirections();
@@ -100,14 +118,18 @@ export function PlaceField({ control, trip }: Props & { trip: Trip }): ReactElem
       onClear={() => onChange(EMPTY_PLACE)}
       accessory={
         placeName !== null && (
-          <Button
-            variant="link"
-            label="Directions"
-            onPress={() => openDirections({ ...value, name: placeName })}
-            className="-mr-2"
-          />
+          <DirectionsButton onPress={() => openDirections({ ...value, name: placeName })} />
         )
       }
     />
+  );
+}
+
+function DirectionsButton({ onPress }: { onPress: () => void }): ReactElement {
+  const props = { label: "Directions", onPress };
+  return useIsNarrowLayout() ? (
+    <IconButton {...props} icon="navigate-outline" color="accent" />
+  ) : (
+    <Button {...props} variant="link" className="-mr-2" />
   );
 }

@@ -31,12 +31,7 @@ export const DayHeaderRow = memo(function DayHeaderRow({
       className="flex-row items-center pb-0.5 pl-gutter pr-2.5 pt-3.5"
     >
       <View className="flex-1 flex-row items-center gap-2">
-        <Text
-          role="heading"
-          variant="sectionTitle"
-          maxFontScale={COMPACT_FONT_SCALE}
-          className="shrink-0"
-        >{`Day ${dayNumber}`}</Text>
+        <Text role="heading" variant="sectionTitle" className="shrink-0">{`Day ${dayNumber}`}</Text>
         {!isDateHidden && (
           <Text
             variant="label"
@@ -79,7 +74,7 @@ export const UnscheduledHeaderRow = memo(function UnscheduledHeaderRow({
       className="justify-center pl-gutter pr-2.5 pt-1.5"
     >
       <View className="flex-row items-center justify-between">
-        <Text role="heading" variant="sectionTitle" maxFontScale={COMPACT_FONT_SCALE}>
+        <Text role="heading" variant="sectionTitle">
           Unscheduled
         </Text>
         <IconButton

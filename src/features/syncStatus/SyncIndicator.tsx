@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { useSyncStatus } from "@/shared/sync/hooks";
+import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
 import { Badge } from "@/shared/ui/Badge";
 import { Icon } from "@/shared/ui/Icon";
 import { Text } from "@/shared/ui/Text";
@@ -15,7 +16,7 @@ export function SyncIndicator(): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name={icon} size={18} color="textMuted" />
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary" color="textMuted" maxFontScale={COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </View>

@@ -11,7 +11,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Trip } from "@/shared/sync/entities";
 import { getTripPalette } from "@/shared/theme/colors";
-import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
 import type { CoverLayout } from "@/shared/ui/cover/coverLayouts";
 import { CoverTitle } from "@/shared/ui/cover/CoverTitle";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
@@ -38,9 +37,9 @@ function createCoverLayout(width: number, statusBarHeight: number): CoverLayout 
     height: statusBarHeight + EXPANDED_HEADER_HEIGHT,
     routeBox: {
       left: width * 0.4,
-      top: statusBarHeight + 6,
+      top: statusBarHeight + 4,
       right: width - 76,
-      bottom: statusBarHeight + 68,
+      bottom: statusBarHeight + 64,
     },
     markerRadius: 4,
     hasTitleGradient: true,
@@ -95,7 +94,6 @@ export function TripHeader({ trip, isCollapsed }: Props): ReactElement {
             variant="sectionTitle"
             color="coverText"
             numberOfLines={1}
-            maxFontScale={COMPACT_FONT_SCALE}
             className="flex-1 text-center"
           >
             {trip.name}
@@ -124,6 +122,7 @@ function CoverText({ trip }: { trip: Trip }): ReactElement {
         {...textProps}
         variant="label"
         style={{ letterSpacing: 0.4 }}
+        className="mb-0.5"
       >{`${formatDateRange(trip, today)} · ${formatCount(countDays(trip), "day")}`}</Text>
       <CoverTitle
         role="heading"

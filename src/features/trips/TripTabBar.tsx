@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
+import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
 import { TAB_ROLE } from "@/shared/ui/tabRole";
 import { Text } from "@/shared/ui/Text";
 
@@ -39,7 +40,7 @@ export function TripTabBar({
             <Text
               variant={isActive ? "bodyStrong" : "body"}
               color={isActive ? "text" : "textMuted"}
-              maxFontScale={1.4}
+              maxFontScale={COMPACT_FONT_SCALE}
             >
               {tab}
             </Text>

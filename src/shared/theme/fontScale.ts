@@ -5,8 +5,10 @@ import { clampValue } from "@/shared/utils/collections";
 
 /** The largest factor by which the system's text size setting enlarges text. */
 export const MAX_FONT_SCALE = 2;
-/** The limit for large titles, and for text in a bar, badge or chip of fixed size. */
+/** The limit for serif titles, and for text in a bar, badge or chip of fixed size. */
 export const COMPACT_FONT_SCALE = 1.3;
+/** The limit for banners and toasts, which do not scroll away. */
+export const NOTICE_FONT_SCALE = 1.5;
 
 const MIN_REGULAR_LAYOUT_WIDTH = 360;
 
@@ -21,4 +23,9 @@ export function useFontScale(): number {
 /** True when a small screen or large text leaves too little width for the regular layout. */
 export function useIsNarrowLayout(): boolean {
   return useWindowDimensions().width / useFontScale() < MIN_REGULAR_LAYOUT_WIDTH;
+}
+
+/** True when text is so large that two columns of it must be stacked. */
+export function useIsTextLarge(): boolean {
+  return useFontScale() > COMPACT_FONT_SCALE;
 }

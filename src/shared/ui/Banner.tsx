@@ -2,6 +2,8 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
+import { NOTICE_FONT_SCALE } from "@/shared/theme/fontScale";
+
 import { type Tone, TONE_BACKGROUND_CLASSES } from "./Badge";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -32,7 +34,12 @@ export function Banner({
       )}
     >
       <Icon name={icon} color={tone} />
-      <Text role="alert" color={tone} className="flex-1 px-2.5 py-3">
+      <Text
+        maxFontScale={NOTICE_FONT_SCALE}
+        role="alert"
+        color={tone}
+        className="flex-1 px-2.5 py-3"
+      >
         {message}
       </Text>
       {action && (
@@ -41,7 +48,12 @@ export function Banner({
           onPress={() => action.onPress()}
           className="justify-center self-stretch pl-1 pr-4 active:opacity-60"
         >
-          <Text variant="bodyStrong" color={tone} className="underline">
+          <Text
+            maxFontScale={NOTICE_FONT_SCALE}
+            variant="bodyStrong"
+            color={tone}
+            className="underline"
+          >
             {action.label}
           </Text>
         </Pressable>

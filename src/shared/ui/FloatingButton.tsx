@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
 import { useShadowStyle } from "@/shared/theme/colors";
+import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -23,7 +24,7 @@ export function FloatingButton({ label, onPress, isLabelVisible = false }: Props
     >
       <Icon name="add" size={26} color="onPrimary" />
       {isLabelVisible && (
-        <Text variant="bodyStrong" color="onPrimary">
+        <Text variant="bodyStrong" color="onPrimary" maxFontScale={COMPACT_FONT_SCALE}>
           {label}
         </Text>
       )}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import type { ColorName } from "@/shared/theme/colors";
+import { useIsTextLarge } from "@/shared/theme/fontScale";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -25,6 +26,9 @@ export function ListRow({
   color,
   accessory,
 }: ListRowProps): ReactElement {
+  const isValueBelow = useIsTextLarge();
+  const trailingText = isValueBelow ? undefined : value;
+  const secondaryText = subtitle ?? (isValueBelow ? value : undefined);
   const label = [title, subtitle, value, accessory === "checkmark" && "selected"]
     .filter(Boolean)
     .join(", ");
@@ -36,19 +40,19 @@ export function ListRow({
       className="min-h-14 flex-row items-center gap-3 px-4 py-2.5 active:bg-surface-muted"
     >
       {icon && <Icon name={icon} size={22} color={color} />}
-      <View className={value ? "max-w-[60%]" : "flex-1"}>
+      <View className={trailingText ? "max-w-[60%]" : "flex-1"}>
         <Text variant={subtitle ? "bodyStrong" : "body"} color={color}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="textMuted" numberOfLines={2}>
-            {subtitle}
+        {secondaryText ? (
+          <Text variant="secondary" color="textMuted">
+            {secondaryText}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {trailingText ? (
         <Text color="textMuted" numberOfLines={1} className="flex-1 text-right">
-          {value}
+          {trailingText}
         </Text>
       ) : null}
       {accessory === "chevron" && <Icon name="chevron-forward" size={18} color="borderStrong" />}

@@ -2,8 +2,6 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
-
 import { Text } from "./Text";
 
 type Props = { title: string; headerAccessory?: ReactNode; children: ReactNode };
@@ -14,12 +12,7 @@ export function Screen({ title, headerAccessory, children }: Props): ReactElemen
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="flex-row items-center justify-between gap-3 px-gutter pb-2 pt-3">
-        <Text
-          role="heading"
-          variant="screenTitle"
-          maxFontScale={COMPACT_FONT_SCALE}
-          className="shrink"
-        >
+        <Text role="heading" variant="screenTitle" className="shrink">
           {title}
         </Text>
         {headerAccessory}

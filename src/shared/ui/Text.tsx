@@ -2,7 +2,11 @@ import { type ReactElement, useContext } from "react";
 import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
 
 import { type ColorName, useThemeColors } from "@/shared/theme/colors";
-import { MAX_FONT_SCALE, SystemFontScaleContext } from "@/shared/theme/fontScale";
+import {
+  COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  SystemFontScaleContext,
+} from "@/shared/theme/fontScale";
 import { TEXT_STYLES, type TextVariant } from "@/shared/theme/typography";
 
 type Props = Omit<TextProps, "allowFontScaling" | "maxFontSizeMultiplier"> & {
@@ -14,7 +18,7 @@ type Props = Omit<TextProps, "allowFontScaling" | "maxFontSizeMultiplier"> & {
 export function Text({
   variant = "body",
   color = "text",
-  maxFontScale = MAX_FONT_SCALE,
+  maxFontScale = getDefaultMaxFontScale(variant),
   style,
   ...props
 }: Props): ReactElement {
@@ -31,6 +35,11 @@ export function Text({
       {...props}
     />
   );
+}
+
+function getDefaultMaxFontScale(variant: TextVariant): number {
+  const isTitle = TEXT_STYLES[variant].fontSize >= TEXT_STYLES.sectionTitle.fontSize;
+  return isTitle ? COMPACT_FONT_SCALE : MAX_FONT_SCALE;
 }
 
 function scaleTextStyle(style: TextStyle & { fontSize: number }, scale: number): TextStyle {

@@ -5,16 +5,20 @@ const MAX_QUOTED_NAME_LENGTH = 32;
 /** Control characters other than tab and line feed, and unpaired surrogates. */
 const UNSTORABLE_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 
-/** Includes the zero-width space, which `trim` leaves. */
-const OUTER_SPACES = /^[\s\u200B]+|(?<![\s\u200B])[\s\u200B]+$/g;
+/** Spaces, zero-width characters, direction marks and variation selectors. */
+const INVISIBLE_TEXT = /^[\s\p{Cf}\uFE00-\uFE0F]*$/u;
 
-/** Trims `text`, composes its accents, and removes the characters that the server rejects. */
+/**
+ * Trims `text`, composes its accents, and removes the characters that the server rejects. Text
+ * without a visible character becomes empty.
+ */
 export function cleanText(text: string): string {
-  return Array.from(text)
+  const cleanedText = Array.from(text)
     .filter((character) => character.length > 1 || !UNSTORABLE_CHARACTERS.test(character))
     .join("")
     .normalize("NFC")
-    .replace(OUTER_SPACES, "");
+    .trim();
+  return INVISIBLE_TEXT.test(cleanedText) ? "" : cleanedText;
 }
 
 /** `cleanText` for a single line. Each run of spaces and line breaks becomes one space. */

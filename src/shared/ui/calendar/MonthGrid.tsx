@@ -110,7 +110,7 @@ function DayCell({
         <Text
           variant={isSelected || isToday ? "bodyStrong" : "body"}
           color={isSelected ? "onPrimary" : "text"}
-          maxFontScale={1.5}
+          maxFontScale={COMPACT_FONT_SCALE}
         >
           {formatDayOfMonth(date)}
         </Text>

@@ -51,7 +51,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   useAnnouncement(message);
   if (message === undefined) return null;
   return (
-    <View className="flex-row gap-1.5">
+    <View className="flex-row items-center gap-1.5">
       <Icon name="alert-circle" size={17} color="danger" />
       <Text role="alert" variant="secondary" color="danger" className="flex-1">
         {message}

@@ -2,8 +2,6 @@ import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
-
 import { OverlayHeading } from "./OverlayHeading";
 import { Button, type ButtonVariant } from "../Button";
 import { Text } from "../Text";
@@ -45,9 +43,7 @@ export function Dialog({
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">
             <OverlayHeading>
-              <Text variant="sheetTitle" maxFontScale={COMPACT_FONT_SCALE}>
-                {title}
-              </Text>
+              <Text variant="sheetTitle">{title}</Text>
             </OverlayHeading>
             <Text color="textMuted" className="mb-3">
               {message}

@@ -5,8 +5,6 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
-
 import { OverlayHeading } from "./OverlayHeading";
 import { CloseButton } from "../IconButton";
 import { Text } from "../Text";
@@ -69,11 +67,7 @@ export function Sheet({
               <View className="h-[5px] w-10 self-center rounded-full bg-border-strong opacity-50" />
               <View className="mt-2 flex-row items-center gap-3">
                 <OverlayHeading className="flex-1">
-                  {header ?? (
-                    <Text variant="sheetTitle" maxFontScale={COMPACT_FONT_SCALE}>
-                      {title}
-                    </Text>
-                  )}
+                  {header ?? <Text variant="sheetTitle">{title}</Text>}
                 </OverlayHeading>
                 <CloseButton onPress={dismiss} />
               </View>
