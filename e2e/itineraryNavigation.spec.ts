@@ -18,6 +18,8 @@ test.describe("after Open today on day 20 of 60", () => {
     await signIn(page, account);
     await pressButton(page, "Open today");
     await expect(getItemRow(page, "A")).toBeInViewport();
+    // The list renders earlier days only after its initial scroll.
+    await expect(getSectionHeader(page, "Day 18")).toBeAttached();
   });
 
   test("today's section is in view and marked", async ({ page }) => {

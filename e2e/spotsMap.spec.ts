@@ -82,7 +82,7 @@ test("a spot is added through place search after the map fails to load", async (
   account,
 }) => {
   // Unlike the names that earlier runs left in this town, so there is no duplicate warning.
-  const name = randomUUID();
+  const name = randomUUID().slice(0, 23);
   await openSpotsAt(page, account, createTestArea());
   await simulateMapFailure(page);
   await pressButton(page, "Add");
