@@ -16,6 +16,7 @@ module.exports = defineConfig([
   {
     settings: { "import/resolver": { typescript: true }, "import/internal-regex": "^@/" },
     rules: {
+      curly: ["error", "multi-line"],
       "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/order": [

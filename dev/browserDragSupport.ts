@@ -27,8 +27,9 @@ function measureLayout(
 /** A browser decides at touch start whether a touch scrolls, which is before a row is lifted. */
 function preventScrollDuringDrag(event: TouchEvent): void {
   const list = (event.target as Element).closest("[data-testid=itinerary-list]");
-  if (list && getComputedStyle(list).overflowY === "hidden" && event.cancelable)
+  if (list && getComputedStyle(list).overflowY === "hidden" && event.cancelable) {
     event.preventDefault();
+  }
 }
 
 Object.assign(UIManager, { measureLayout });

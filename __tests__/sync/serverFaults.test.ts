@@ -34,8 +34,9 @@ async function replayQueueWithFault(injectFault: () => Promise<unknown>) {
   let writeCount = 0;
   const adapter: AxiosAdapter = async (config) => {
     const response = sendHttpRequest(config);
-    if (config.method === "put" && ++writeCount === QUEUE_LENGTH / 2)
+    if (config.method === "put" && ++writeCount === QUEUE_LENGTH / 2) {
       await Promise.allSettled([response, injectFault()]);
+    }
     return response;
   };
   const device = await createDevice(server.url, account, { adapter });

@@ -16,8 +16,9 @@ export async function openMemorySqlConnection(): Promise<MemorySqlConnection> {
     isDiskFull: false,
     close: () => database.close(),
     async runStatement(sql, parameters) {
-      if (connection.isDiskFull && sql.startsWith("insert"))
+      if (connection.isDiskFull && sql.startsWith("insert")) {
         throw new Error("database or disk is full");
+      }
       const statement = database.prepare(sql, parameters);
       try {
         const rows: unknown[][] = [];

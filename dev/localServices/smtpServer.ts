@@ -18,8 +18,9 @@ export async function startSmtpServer(onMessage: (message: MailMessage) => void)
       buffer(stream)
         .then((source) => PostalMime.parse(source))
         .then(({ subject = "", text = "" }) => {
-          for (const { address } of envelope.rcptTo)
+          for (const { address } of envelope.rcptTo) {
             onMessage({ recipient: address, subject, text });
+          }
           callback();
         })
         .catch(callback);

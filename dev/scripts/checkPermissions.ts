@@ -67,8 +67,9 @@ function readIosPermissions(directory: string): string[] {
 function checkPermissions(platform: keyof typeof ALLOWED_PERMISSIONS, permissions: string[]): void {
   const actual = [...new Set(permissions)].sort().join(", ");
   const expected = ALLOWED_PERMISSIONS[platform].join(", ");
-  if (actual !== expected)
+  if (actual !== expected) {
     throw new Error(`${platform} declares [${actual}]; expected [${expected}]`);
+  }
   console.log(`${platform}: ${actual}`);
 }
 

@@ -33,11 +33,13 @@ runScript(async () => {
   });
   for (const platform of ["ios", "android"]) {
     const sources = listBundleSources(platform);
-    if (!sources.includes("/src/App.tsx"))
+    if (!sources.includes("/src/App.tsx")) {
       throw new Error(`the ${platform} source map does not list /src/App.tsx`);
+    }
     const devSources = sources.filter((source) => source.startsWith("/dev/"));
-    if (devSources.length > 0)
+    if (devSources.length > 0) {
       throw new Error(`the ${platform} bundle includes ${devSources.join(", ")}`);
+    }
     console.log(`${platform}: ${sources.length} modules, none from dev/`);
   }
 });

@@ -20,8 +20,9 @@ export function runCommand(
 ): void {
   const { status, error } = spawnSync(command, commandArguments, { stdio: "inherit", ...options });
   if (error) throw error;
-  if (status !== 0)
+  if (status !== 0) {
     throw new Error(`"${command} ${commandArguments.join(" ")}" exited with status ${status}`);
+  }
 }
 
 /** Cargo reads `.cargo/config.toml` from its working directory, so it runs inside `server/`. */
@@ -41,7 +42,8 @@ export function findChromium(): string {
     ["chromium", "chromium-browser", "google-chrome"]
       .map((name) => findExecutable(name, { nothrow: true }))
       .find(Boolean);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
+  }
   return executablePath;
 }

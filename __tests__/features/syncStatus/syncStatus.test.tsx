@@ -58,8 +58,9 @@ describe("after 5 failed attempts", () => {
 
   beforeEach(async () => {
     device = await addItemWithHandler(createUnavailableResponse);
-    for (let retry = 0; retry < 4; retry++)
+    for (let retry = 0; retry < 4; retry++) {
       await runActionAndFlush(() => device.clock.advanceTime(30_000));
+    }
   });
 
   it("shows a banner", () => {

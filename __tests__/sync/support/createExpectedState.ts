@@ -22,8 +22,9 @@ export function createExpectedState() {
       }
       let written: SyncedRecord | undefined;
       if (change.op === "create") written = change.record;
-      if (change.op === "update")
+      if (change.op === "update") {
         written = { ...(shown ?? change.record), ...change.fields } as SyncedRecord;
+      }
       if (isDeepStrictEqual(written, shown)) return;
       latestRecords.set(id, written);
       if (change.entity === "trip" && change.op === "delete") deletedTripIds.add(id);

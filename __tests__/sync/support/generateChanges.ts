@@ -27,8 +27,9 @@ export async function generateChanges(device: Device, random: Random): Promise<R
   const id = createAscendingId();
   const text = `Text ${random.getInteger(0, 9999)}`;
   const trips = await device.readRecords("trip");
-  if (trips.length === 0 || random.getBoolean(0.03))
+  if (trips.length === 0 || random.getBoolean(0.03)) {
     return [{ entity: "trip", op: "create", record: createTrip({ id }) }];
+  }
 
   const trip = random.pickElement(trips);
   const tripId = trip.id;
@@ -49,8 +50,9 @@ export async function generateChanges(device: Device, random: Random): Promise<R
   );
   const date = random.pickElement(["2027-03-02", "2027-03-02", null]);
   if (random.getBoolean(0.04)) return addExtraDay(trip, items, trip.startDate);
-  if (items.length > 0 && random.getBoolean(0.2))
+  if (items.length > 0 && random.getBoolean(0.2)) {
     return updateItem(items, random.pickElement(items), { date }, random.getInteger(0, 2));
+  }
 
   const entity = random.pickElement(TRIP_CHILD_ENTITIES);
   const records = (await device.readRecords(entity)).filter((record) => record.tripId === tripId);

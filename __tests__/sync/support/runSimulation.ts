@@ -39,8 +39,9 @@ export async function runSimulation(serverUrl: string, account: ApiAccount, seed
     const hasFault = areFaultsEnabled && random.getBoolean(FAULT_PROBABILITY);
     const response = await (hasFault ? sendWithFault(config) : sendHttpRequest(config));
     // A write while a request is in flight.
-    if (areFaultsEnabled && random.getBoolean(0.08))
+    if (areFaultsEnabled && random.getBoolean(0.08)) {
       await performWrite(random.pickElement(devices));
+    }
     if (typeof response.data !== "string") return response;
     // Puts the server on the simulation's clock.
     const serverTime = `"serverTime":"${new Date(trueTimeMs).toISOString()}"`;

@@ -41,8 +41,9 @@ export function NewPasswordSheet({ email, onSignedIn }: Props): ReactElement {
       onSignedIn(response);
     },
     onError(error) {
-      if (hasErrorCode(error, "invalid_reset_code"))
+      if (hasErrorCode(error, "invalid_reset_code")) {
         setError("code", { message: "That code is wrong or has expired." }, { shouldFocus: true });
+      }
     },
   });
   const submitForm = handleSubmit((values) => passwordChange.mutate(values));

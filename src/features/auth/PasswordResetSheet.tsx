@@ -27,8 +27,9 @@ export function PasswordResetSheet({ initialEmail, onSignedIn }: Props): ReactEl
   const codeRequest = useMutation({ mutationFn: (email: string) => requestResetCode(api, email) });
   const submitForm = handleSubmit(({ email }) => codeRequest.mutate(email));
 
-  if (codeRequest.isSuccess)
+  if (codeRequest.isSuccess) {
     return <NewPasswordSheet email={codeRequest.variables} onSignedIn={onSignedIn} />;
+  }
   return (
     <FormSheet
       title="Reset password"

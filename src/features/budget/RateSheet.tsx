@@ -77,8 +77,9 @@ function RateForm({ tripCurrency, expenses, lastRates }: RateFormProps): ReactEl
       const { amount, currency } = record;
       const rate = rates[currency]!;
       const amountInTripCurrency = convertAmount(amount, rate);
-      if (amountInTripCurrency === null)
+      if (amountInTripCurrency === null) {
         return setError(currency, { message: CONVERSION_RANGE_ERROR });
+      }
       changes.push({
         entity: "expense",
         op: "update",
@@ -91,8 +92,9 @@ function RateForm({ tripCurrency, expenses, lastRates }: RateFormProps): ReactEl
         changes,
         `Converted ${formatCount(changes.length, "expense")} to ${tripCurrency}`,
       )
-    )
+    ) {
       close();
+    }
   });
 
   return (

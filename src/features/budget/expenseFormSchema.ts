@@ -37,8 +37,9 @@ export function parseMoneyFields(values: MoneyValues): ParsedMoney {
       ? { error: "Enter an amount." }
       : parseDecimalInput(values.amount, { kind: "amount", currency: values.currency });
   const { value: rate, error } = parseRate(values, amount.value);
-  if (amount.value === undefined || rate === undefined)
+  if (amount.value === undefined || rate === undefined) {
     return { amount, rate, conversionError: error };
+  }
   const convertedAmount = convertAmount(amount.value, rate);
   return convertedAmount === null
     ? { amount, rate, conversionError: CONVERSION_RANGE_ERROR }
@@ -50,8 +51,9 @@ function parseRate(
   amount: string | undefined,
 ): Partial<DecimalInputResult> {
   if (currency === tripCurrency) return { value: "1" };
-  if (conversion.text.trim() === "")
+  if (conversion.text.trim() === "") {
     return { error: `Enter the rate, or the amount in ${tripCurrency}.` };
+  }
   if (conversion.typedField === "rate") return parseDecimalInput(conversion.text, { kind: "rate" });
 
   const converted = parseDecimalInput(conversion.text, { kind: "amount", currency: tripCurrency });
@@ -63,10 +65,12 @@ function parseRate(
 export const expenseFormSchema = fieldsSchema.transform((values, context) => {
   const { amount, rate, convertedAmount, conversionError } = parseMoneyFields(values);
   if (amount.error) context.addIssue({ code: "custom", path: ["amount"], message: amount.error });
-  if (conversionError)
+  if (conversionError) {
     context.addIssue({ code: "custom", path: ["conversion"], message: conversionError });
-  if (amount.value === undefined || rate === undefined || convertedAmount === undefined)
+  }
+  if (amount.value === undefined || rate === undefined || convertedAmount === undefined) {
     return z.NEVER;
+  }
 
   const { currency, tripCurrency, category, date, note } = values;
   return {

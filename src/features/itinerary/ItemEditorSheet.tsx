@@ -80,8 +80,9 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
   });
 
   async function deleteAndClose(itemToDelete: ItineraryItem): Promise<void> {
-    if (await commitChanges(deleteItem(itemToDelete), `Deleted ${quoteName(itemToDelete.title)}`))
+    if (await commitChanges(deleteItem(itemToDelete), `Deleted ${quoteName(itemToDelete.title)}`)) {
       close();
+    }
   }
 
   const footer = (

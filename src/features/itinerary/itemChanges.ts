@@ -131,8 +131,9 @@ function findOrderBetween(
     currentOrder !== null &&
     currentOrder > (lower ?? -Infinity) &&
     currentOrder < (upper ?? Infinity)
-  )
+  ) {
     return currentOrder;
+  }
   if (upper === undefined) return (lower ?? 0) + ORDER_GAP;
   if (lower === undefined) return upper - ORDER_GAP;
   return upper - lower >= 2 ? Math.floor((lower + upper) / 2) : null;

@@ -34,8 +34,9 @@ export function PackingItemSheet({ item, onDelete }: Props): ReactElement {
 
   const saveItem = handleSubmit(async (edited) => {
     const fields = pickChangedFields(item, edited);
-    if (await commitChanges([{ entity: "packingItem", op: "update", record: item, fields }]))
+    if (await commitChanges([{ entity: "packingItem", op: "update", record: item, fields }])) {
       close();
+    }
   });
 
   function deleteItem(): void {

@@ -70,8 +70,9 @@ export function useSpotActions(spot: Spot): SpotActions {
   const { mutate, isPending, variables, error } = useMutation({
     mutationFn: runAction,
     async onError(actionError) {
-      if (hasErrorCode(actionError, "not_found"))
+      if (hasErrorCode(actionError, "not_found")) {
         await queryClient.invalidateQueries({ queryKey: getSpotKey(id) });
+      }
     },
   });
 

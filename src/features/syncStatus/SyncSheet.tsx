@@ -12,13 +12,16 @@ import { formatCount } from "@/shared/utils/text";
 import { describeSyncStatus } from "./describeSyncStatus";
 
 function explainStatus({ isOnline, failure, pendingChangeCount }: SyncStatus): string {
-  if (failure === "unauthorized")
+  if (failure === "unauthorized") {
     return "Your changes are safe on this phone. Sign in again to sync them.";
+  }
   if (failure === "storage") return "Free up some storage on this phone, then try again.";
-  if (!isOnline || failure === "unreachable")
+  if (!isOnline || failure === "unreachable") {
     return "Your changes are safe on this phone, and will sync when there's a connection.";
-  if (pendingChangeCount > 0)
+  }
+  if (pendingChangeCount > 0) {
     return `Sending ${formatCount(pendingChangeCount, "change")}. You can keep using the app.`;
+  }
   return "Everything on this phone is saved to your account.";
 }
 

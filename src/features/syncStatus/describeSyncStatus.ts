@@ -13,10 +13,12 @@ export function describeSyncStatus({
   if (!isOnline || failure === "unreachable") {
     return { label: `Offline${suffix}`, icon: "cloud-offline-outline", isWarning: true };
   }
-  if (failure !== null)
+  if (failure !== null) {
     return { label: `Paused${suffix}`, icon: "pause-circle-outline", isWarning: true };
+  }
   // A pull without pending changes is not shown, so that the indicator stays still.
-  if (pendingChangeCount > 0 || !hasCompletedPull)
+  if (pendingChangeCount > 0 || !hasCompletedPull) {
     return { label: "Syncing", icon: "sync-outline", isWarning: false };
+  }
   return { label: "Synced", icon: "cloud-done-outline", isWarning: false };
 }

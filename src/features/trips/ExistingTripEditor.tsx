@@ -35,8 +35,9 @@ export function ExistingTripEditor({ trip, items }: Props): ReactElement {
       record: trip,
       fields: otherFields,
     };
-    if (startDate === undefined || endDate === undefined)
+    if (startDate === undefined || endDate === undefined) {
       return setIsSaved(await commitChanges([otherChange]));
+    }
 
     const dates = { startDate, endDate };
     // The dates are committed separately, so that Undo reverts only what its message names.

@@ -49,8 +49,9 @@ export function TripDetailScreen({
 
   const handleScroll = useLatestCallback((offset: number, initialOffset: number): void => {
     if (offset <= 0) setIsHeaderCollapsed(false);
-    else if (Math.abs(offset - initialOffset) > COLLAPSE_SCROLL_DISTANCE)
+    else if (Math.abs(offset - initialOffset) > COLLAPSE_SCROLL_DISTANCE) {
       setIsHeaderCollapsed(true);
+    }
   });
 
   function selectTab(nextTab: TripTab): void {

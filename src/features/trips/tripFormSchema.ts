@@ -16,8 +16,9 @@ export function getDateRangeError(startDate: string, endDate: string): string | 
   if (startDate === "" || endDate === "") return undefined;
   const dayCount = countDays({ startDate, endDate });
   if (dayCount < 1) return "The trip can't end before it starts.";
-  if (dayCount > MAX_TRIP_DAYS)
+  if (dayCount > MAX_TRIP_DAYS) {
     return `A trip can be at most ${MAX_TRIP_DAYS} days. This one is ${dayCount}.`;
+  }
   return undefined;
 }
 

@@ -27,8 +27,9 @@ export async function checkCountLimits(
   );
   for (const state of statesByList.values()) {
     const recordCount = await countListRecords(executor, state);
-    if (recordCount > ENTITY_DEFINITIONS[state.entity].maxCount)
+    if (recordCount > ENTITY_DEFINITIONS[state.entity].maxCount) {
       throw new CountLimitError(state.entity, recordCount);
+    }
   }
 }
 

@@ -14,8 +14,9 @@ export async function enqueueStates(
 ): Promise<void> {
   const rows = states.map(
     ({ entity, id, tripId, updatedAt, record }): typeof pendingChanges.$inferInsert => {
-      if (record === null)
+      if (record === null) {
         return { entity, recordId: id, op: "delete", payload: { id, tripId, updatedAt } };
+      }
       const op = createdIds.has(id) ? "create" : "update";
       return { entity, recordId: id, op, payload: { ...record, updatedAt } };
     },

@@ -26,8 +26,9 @@ export async function pushPendingChanges(
     if (changes.length === 0) return;
     for (const change of changes) {
       const outcome = await sendChange(context, change);
-      if (outcome === "rejected")
+      if (outcome === "rejected") {
         await database.runTransaction((transaction) => recordRejection(transaction, change));
+      }
       await database.runQuery((executor) =>
         executor.delete(pendingChanges).where(eq(pendingChanges.id, change.id)),
       );

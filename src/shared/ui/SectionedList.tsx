@@ -45,8 +45,9 @@ export function SectionedList<Key extends string, Item extends { id: string }>({
   useImperativeHandle(ref, () => ({
     scrollToItem(id) {
       const index = rows.findIndex((row) => getRowKey(row) === id);
-      if (index !== -1)
+      if (index !== -1) {
         void listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.7 });
+      }
     },
   }));
 

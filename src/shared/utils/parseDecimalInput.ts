@@ -59,16 +59,18 @@ function removeGrouping(text: string, options: DecimalInputKind): DecimalInputRe
   const integerPart = text.slice(0, separatorIndex);
   const hasValidGrouping =
     GROUPED_INTEGER.test(integerPart) && !integerPart.includes(text.charAt(separatorIndex));
-  if (separatorCount > 1 && !hasValidGrouping)
+  if (separatorCount > 1 && !hasValidGrouping) {
     return { error: "Check the commas and dots. Type it like 1250.50." };
+  }
   return { value: `${integerPart.replace(/[.,]/g, "")}.${text.slice(separatorIndex + 1)}` };
 }
 
 function checkRange(value: Big, { kind }: DecimalInputKind): DecimalInputResult {
   const maxDecimalPlaces = kind === "amount" ? AMOUNT_DECIMAL_PLACES : RATE_DECIMAL_PLACES;
   if (value.eq(0)) return { error: "Enter a number above 0." };
-  if (!value.round(maxDecimalPlaces).eq(value))
+  if (!value.round(maxDecimalPlaces).eq(value)) {
     return { error: `Use at most ${maxDecimalPlaces} decimals.` };
+  }
   if (value.gt(MAX_AMOUNT)) return { error: "Enter a number below 10 billion." };
   return { value: kind === "amount" ? value.toFixed(AMOUNT_DECIMAL_PLACES) : value.toFixed() };
 }

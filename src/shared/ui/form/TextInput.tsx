@@ -46,8 +46,9 @@ export function TextInput({
   const canFocus = overlay === null || (overlay.hasOpened && overlay.isActive);
   const [focusEventCountAtMount] = useState(focusEventCount);
   useEffect(() => {
-    if (autoFocus && canFocus && focusEventCount === focusEventCountAtMount)
+    if (autoFocus && canFocus && focusEventCount === focusEventCountAtMount) {
       inputRef.current?.focus();
+    }
   }, [autoFocus, canFocus, focusEventCountAtMount]);
 
   return (

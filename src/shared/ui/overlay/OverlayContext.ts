@@ -16,7 +16,8 @@ export const OverlayContext = createContext<CurrentOverlay | null>(null);
 /** Returns the overlay that contains the calling component. */
 export function useCurrentOverlay(): CurrentOverlay {
   const overlay = useContext(OverlayContext);
-  if (overlay === null)
+  if (overlay === null) {
     throw new Error("useCurrentOverlay requires a component opened with useOpenOverlay");
+  }
   return overlay;
 }

@@ -43,8 +43,9 @@ export function Sheet({
     .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
       dragOffset.set(withTiming(0));
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY)
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
         scheduleOnRN(dismiss);
+      }
     });
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * maxHeight + dragOffset.get() }],
