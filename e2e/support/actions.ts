@@ -40,7 +40,7 @@ export async function openTrip(page: Page, name: string) {
 }
 
 /** Chooses a date such as "1 March 2027" in an open calendar that shows the same year. */
-export async function chooseDate(page: Page, date: string) {
+async function chooseDate(page: Page, date: string) {
   await page.getByRole("button", { expanded: false }).click();
   await page.getByRole("radio", { name: date.replace(/^\d+ /, ""), exact: true }).click();
   await page.getByRole("radio", { name: new RegExp(` ${date}$`) }).click();

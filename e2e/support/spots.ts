@@ -31,7 +31,7 @@ export async function reportFromNewAccounts(spotId: string, accountCount: number
   }
 }
 
-export function getMap(page: Page) {
+function getMap(page: Page) {
   return page.getByRole("group", { name: "Map", exact: true });
 }
 

@@ -5,14 +5,14 @@ import type { AuthResponse } from "@/shared/api/types";
 import { useRuntime } from "@/shared/RuntimeContext";
 import { useCurrentUser } from "@/shared/session/hooks";
 
-import { useConfirmUnsentChanges } from "./useConfirmUnsentChanges";
+import { useConfirmPendingChanges } from "./useConfirmPendingChanges";
 
 /** Returns the last step of every sign-in method: starting the session that the server issued. */
 export function useCompleteSignIn(): (response: AuthResponse) => Promise<void> {
   const { session } = useRuntime();
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
-  const confirmUnsentChanges = useConfirmUnsentChanges();
+  const confirmPendingChanges = useConfirmPendingChanges();
   const { mutate: startSession } = useMutation({ mutationFn: session.signIn, throwOnError: true });
 
   return async (response) => {
@@ -20,7 +20,7 @@ export function useCompleteSignIn(): (response: AuthResponse) => Promise<void> {
       startSession(response, { onSuccess: () => navigation.goBack() });
       return;
     }
-    await confirmUnsentChanges({
+    await confirmPendingChanges({
       title: "Switch account?",
       confirmLabel: "Switch anyway",
       onConfirm: () => startSession(response),

@@ -4,11 +4,11 @@ import { useRuntime } from "@/shared/RuntimeContext";
 import { countPendingChanges } from "@/shared/sync/pendingChangeQueue";
 
 import { requestLogout } from "./api";
-import { useConfirmUnsentChanges } from "./useConfirmUnsentChanges";
+import { useConfirmPendingChanges } from "./useConfirmPendingChanges";
 
 export function useSignOut(): { signOut: () => void; isSigningOut: boolean } {
   const { api, database, session, syncEngine } = useRuntime();
-  const confirmUnsentChanges = useConfirmUnsentChanges();
+  const confirmPendingChanges = useConfirmPendingChanges();
 
   const endSession = useMutation({
     async mutationFn() {
@@ -22,7 +22,7 @@ export function useSignOut(): { signOut: () => void; isSigningOut: boolean } {
   const sendPendingChanges = useMutation({
     async mutationFn() {
       if ((await database.runQuery(countPendingChanges)) > 0) await syncEngine.requestSync();
-      await confirmUnsentChanges({
+      await confirmPendingChanges({
         title: "Sign out?",
         confirmLabel: "Sign out anyway",
         onConfirm: endSession.mutate,

@@ -18,7 +18,7 @@ export type Session = {
   signIn: (response: AuthResponse) => Promise<void>;
   /** Stores a newer profile. Does nothing unless `user` is still the one signed in. */
   updateUser: (user: User) => Promise<void>;
-  /** Removes the session and all local data, including unsent changes. */
+  /** Removes the session and all local data, including pending changes. */
   clear: () => Promise<void>;
 };
 

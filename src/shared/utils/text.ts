@@ -12,7 +12,7 @@ const INVISIBLE_TEXT = /^[\s\p{Cf}\uFE00-\uFE0F]*$/u;
  * Trims `text`, composes its accents, and removes the characters that the server rejects. Text
  * without a visible character becomes empty.
  */
-export function cleanText(text: string): string {
+function cleanText(text: string): string {
   const cleanedText = Array.from(text)
     .filter((character) => character.length > 1 || !UNSTORABLE_CHARACTERS.test(character))
     .join("")

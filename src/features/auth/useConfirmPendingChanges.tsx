@@ -6,8 +6,8 @@ import { formatCount } from "@/shared/utils/text";
 
 type Confirmation = { title: string; confirmLabel: string; onConfirm: () => void };
 
-/** Returns a function that runs `onConfirm`, after asking first if any change is unsent. */
-export function useConfirmUnsentChanges(): (confirmation: Confirmation) => Promise<void> {
+/** Returns a function that runs `onConfirm`, after asking first if any change is pending. */
+export function useConfirmPendingChanges(): (confirmation: Confirmation) => Promise<void> {
   const { database } = useRuntime();
   const openOverlay = useOpenOverlay();
   return async ({ title, confirmLabel, onConfirm }) => {
