@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
+import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { Icon } from "@/shared/ui/Icon";
 import { TAB_ROLE } from "@/shared/ui/tabRole";
 import { Text } from "@/shared/ui/Text";

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import type { Trip } from "@/shared/sync/entities";
 import type { ColorName } from "@/shared/theme/colors";
-import { useIsNarrowLayout } from "@/shared/theme/fontScale";
+import { useIsNarrowLayout } from "@/shared/theme/layout";
 import { TEXT_STYLES } from "@/shared/theme/typography";
 import { Badge } from "@/shared/ui/Badge";
 import { Button } from "@/shared/ui/Button";

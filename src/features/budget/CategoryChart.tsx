@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Rect, Svg } from "react-native-svg";
 
 import { useThemeColors } from "@/shared/theme/colors";
-import { useFontScale, useIsTextLarge } from "@/shared/theme/fontScale";
+import { useFontScale, useIsTextLarge } from "@/shared/theme/layout";
 import { Card } from "@/shared/ui/Card";
 import { Text } from "@/shared/ui/Text";
 import { formatMoney } from "@/shared/utils/formatMoney";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
 import { Pressable, View } from "react-native";
 
-import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
+import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { TEXT_STYLES } from "@/shared/theme/typography";
 import { CurrencySheet } from "@/shared/ui/form/CurrencySheet";
 import { FieldRow } from "@/shared/ui/form/Field";

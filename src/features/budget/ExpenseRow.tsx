@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import type { Expense } from "@/shared/sync/entities";
-import { useIsTextLarge } from "@/shared/theme/fontScale";
+import { useIsTextLarge } from "@/shared/theme/layout";
 import { IconTile } from "@/shared/ui/IconTile";
 import { Text } from "@/shared/ui/Text";
 import { formatMoney, formatMoneyWithCode } from "@/shared/utils/formatMoney";

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { COVER_COLORS, getCoverPalette, useShadowStyle } from "@/shared/theme/colors";
+import { useIsScreenShort } from "@/shared/theme/layout";
 import { COVER_LAYOUTS } from "@/shared/ui/cover/coverLayouts";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
 
@@ -40,12 +41,10 @@ const POSTCARDS = [
   },
 ];
 
-const MIN_FULL_SIZE_SCREEN_HEIGHT = 640;
-
 /** The illustration of the empty Dashboard. */
 export function PostcardStack(): ReactElement {
   const shadowStyle = useShadowStyle();
-  const isScreenShort = useWindowDimensions().height < MIN_FULL_SIZE_SCREEN_HEIGHT;
+  const isScreenShort = useIsScreenShort();
   return (
     <View
       className="h-[214px] w-[132px]"

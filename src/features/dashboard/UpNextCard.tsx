@@ -7,13 +7,12 @@ import { selectItemsByDate } from "@/features/itinerary/sortDayItems";
 import type { Trip } from "@/shared/sync/entities";
 import { useTripRecords } from "@/shared/sync/hooks";
 import { getTripPalette } from "@/shared/theme/colors";
-import { COMPACT_FONT_SCALE, useIsNarrowLayout } from "@/shared/theme/fontScale";
+import { COMPACT_FONT_SCALE, GUTTER_WIDTH, useIsNarrowLayout } from "@/shared/theme/layout";
 import { Button } from "@/shared/ui/Button";
 import { Card } from "@/shared/ui/Card";
 import type { CoverLayout } from "@/shared/ui/cover/coverLayouts";
 import { CoverTitle } from "@/shared/ui/cover/CoverTitle";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
-import { GUTTER_WIDTH } from "@/shared/ui/listProps";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { Text } from "@/shared/ui/Text";
 import { countDays } from "@/shared/utils/dates";
@@ -59,7 +58,7 @@ export function UpNextCard({ trip, today }: Props): ReactElement {
           palette={getTripPalette(trip.id)}
           layout={createCoverLayout(cardWidth)}
         />
-        <Text variant="label" color="coverText" maxFontScale={COMPACT_FONT_SCALE}>
+        <Text variant="label" color="coverText" maxFontScale={COMPACT_FONT_SCALE} className="mb-1">
           {isOngoing
             ? `Day ${getDayNumber(trip, today)} of ${countDays(trip)}`
             : `Starts ${formatCountdown(trip, today)}`}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { ItemTime } from "@/features/itinerary/ItemTime";
 import { findNextTimedItem } from "@/features/itinerary/sortDayItems";
 import type { ItineraryItem } from "@/shared/sync/entities";
-import { useIsTextLarge } from "@/shared/theme/fontScale";
+import { useIsScreenShort, useIsTextLarge } from "@/shared/theme/layout";
 import { Badge } from "@/shared/ui/Badge";
 import { Text } from "@/shared/ui/Text";
 import { useCurrentTime } from "@/shared/utils/useClock";
@@ -15,6 +15,8 @@ type Props = { dayItems: ItineraryItem[]; isToday: boolean };
 
 export function UpNextItems({ dayItems, isToday }: Props): ReactElement {
   const currentTime = useCurrentTime();
+  // On a short screen, more items would push the card's buttons under the floating one.
+  const maxItemCount = useIsScreenShort() ? 2 : 4;
   const titleLineCount = useIsTextLarge() ? 2 : 1;
   if (dayItems.length === 0) {
     return (
@@ -24,7 +26,7 @@ export function UpNextItems({ dayItems, isToday }: Props): ReactElement {
     );
   }
 
-  const visibleItems = selectVisibleItems(dayItems, isToday ? currentTime : null);
+  const visibleItems = selectVisibleItems(dayItems, isToday ? currentTime : null, maxItemCount);
   const nextItem = isToday ? findNextTimedItem(dayItems, currentTime) : undefined;
   const hiddenCount = dayItems.length - visibleItems.length;
   return (

@@ -4,8 +4,6 @@ import { clampValue } from "@/shared/utils/collections";
 import { getDayOffset } from "@/shared/utils/dates";
 import { formatCount } from "@/shared/utils/text";
 
-const MAX_VISIBLE_ITEM_COUNT = 4;
-
 /**
  * Returns the part of the sorted `dayItems` that the card shows: from the item before the next
  * timed one, or from the last timed one once all have passed. `currentTime` is null for a future day.
@@ -13,18 +11,15 @@ const MAX_VISIBLE_ITEM_COUNT = 4;
 export function selectVisibleItems(
   dayItems: readonly ItineraryItem[],
   currentTime: string | null,
+  maxCount: number,
 ): ItineraryItem[] {
-  if (currentTime === null) return dayItems.slice(0, MAX_VISIBLE_ITEM_COUNT);
+  if (currentTime === null) return dayItems.slice(0, maxCount);
   const nextItem = findNextTimedItem(dayItems, currentTime);
   const preferredIndex = nextItem
     ? dayItems.indexOf(nextItem) - 1
     : dayItems.findLastIndex((item) => item.time !== null);
-  const startIndex = clampValue(
-    preferredIndex,
-    0,
-    Math.max(dayItems.length - MAX_VISIBLE_ITEM_COUNT, 0),
-  );
-  return dayItems.slice(startIndex, startIndex + MAX_VISIBLE_ITEM_COUNT);
+  const startIndex = clampValue(preferredIndex, 0, Math.max(dayItems.length - maxCount, 0));
+  return dayItems.slice(startIndex, startIndex + maxCount);
 }
 
 export function formatCountdown({ startDate }: Trip, today: string): string {

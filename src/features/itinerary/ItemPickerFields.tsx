@@ -7,7 +7,7 @@ import { PlaceSearchSheet } from "@/features/places/PlaceSearchSheet";
 import { useOpenDirections } from "@/features/places/useOpenDirections";
 import { useRuntime } from "@/shared/RuntimeContext";
 import type { Trip } from "@/shared/sync/entities";
-import { useIsNarrowLayout } from "@/shared/theme/fontScale";
+import { useIsNarrowLayout } from "@/shared/theme/layout";
 import { Button } from "@/shared/ui/Button";
 import { PickerField } from "@/shared/ui/form/PickerField";
 import { IconButton } from "@/shared/ui/IconButton";

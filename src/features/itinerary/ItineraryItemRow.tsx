@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { type AccessibilityActionEvent, Pressable, View } from "react-native";
 
 import { useShadowStyle } from "@/shared/theme/colors";
-import { useIsNarrowLayout } from "@/shared/theme/fontScale";
+import { useIsNarrowLayout } from "@/shared/theme/layout";
 import { Badge, type Tone } from "@/shared/ui/Badge";
 import { getCardRowClassName } from "@/shared/ui/Card";
 import { DragHandle } from "@/shared/ui/reorder/DragHandle";

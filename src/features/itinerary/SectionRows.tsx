@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { COMPACT_FONT_SCALE, useIsNarrowLayout } from "@/shared/theme/fontScale";
+import { COMPACT_FONT_SCALE, useIsNarrowLayout } from "@/shared/theme/layout";
 import { Badge } from "@/shared/ui/Badge";
 import { IconButton } from "@/shared/ui/IconButton";
 import { Text } from "@/shared/ui/Text";

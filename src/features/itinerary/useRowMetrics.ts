@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { useFontScale, useIsNarrowLayout } from "@/shared/theme/fontScale";
+import { useFontScale, useIsNarrowLayout } from "@/shared/theme/layout";
 import { formatTime } from "@/shared/utils/formatDates";
 
 import type { RowMetrics } from "./rowMetrics";

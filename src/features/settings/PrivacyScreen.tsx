@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { Linking, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { GUTTER_WIDTH } from "@/shared/theme/layout";
 import { ListCard } from "@/shared/ui/Card";
 import type { IconName } from "@/shared/ui/Icon";
 import { CloseButton } from "@/shared/ui/IconButton";
 import { IconTile } from "@/shared/ui/IconTile";
-import { GUTTER_WIDTH } from "@/shared/ui/listProps";
 import { ListRow } from "@/shared/ui/ListRow";
 import { Screen } from "@/shared/ui/Screen";
 import { SectionLabel } from "@/shared/ui/SectionLabel";

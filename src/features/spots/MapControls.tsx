@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
 
 import { type ColorName, useShadowStyle, useThemeColors } from "@/shared/theme/colors";
-import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
+import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { Icon, type IconName } from "@/shared/ui/Icon";
 import { Text } from "@/shared/ui/Text";
 

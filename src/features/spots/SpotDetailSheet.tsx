@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Spot } from "@/shared/api/types";
-import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
+import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { Badge } from "@/shared/ui/Badge";
 import { Banner } from "@/shared/ui/Banner";
 import { Button } from "@/shared/ui/Button";

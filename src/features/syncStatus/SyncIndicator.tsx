@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { useSyncStatus } from "@/shared/sync/hooks";
-import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
+import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { Badge } from "@/shared/ui/Badge";
 import { Icon } from "@/shared/ui/Icon";
 import { Text } from "@/shared/ui/Text";

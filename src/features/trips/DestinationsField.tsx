@@ -6,7 +6,7 @@ import { createPlaceRegion } from "@/features/places/createPlaceRegion";
 import { PlaceSearchSheet, type SelectedPlace } from "@/features/places/PlaceSearchSheet";
 import type { Destination } from "@/shared/api/types";
 import type { CoverPalette } from "@/shared/theme/colors";
-import { useFontScale } from "@/shared/theme/fontScale";
+import { useFontScale } from "@/shared/theme/layout";
 import { Button } from "@/shared/ui/Button";
 import { Card } from "@/shared/ui/Card";
 import { COVER_LAYOUTS } from "@/shared/ui/cover/coverLayouts";

@@ -11,11 +11,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Trip } from "@/shared/sync/entities";
 import { getTripPalette } from "@/shared/theme/colors";
+import { GUTTER_WIDTH } from "@/shared/theme/layout";
 import type { CoverLayout } from "@/shared/ui/cover/coverLayouts";
 import { CoverTitle } from "@/shared/ui/cover/CoverTitle";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
 import { IconButton } from "@/shared/ui/IconButton";
-import { GUTTER_WIDTH } from "@/shared/ui/listProps";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { Text } from "@/shared/ui/Text";
 import { countDays } from "@/shared/utils/dates";
@@ -122,7 +122,7 @@ function CoverText({ trip }: { trip: Trip }): ReactElement {
         {...textProps}
         variant="label"
         style={{ letterSpacing: 0.4 }}
-        className="mb-0.5"
+        className="mb-1"
       >{`${formatDateRange(trip, today)} · ${formatCount(countDays(trip), "day")}`}</Text>
       <CoverTitle
         role="heading"

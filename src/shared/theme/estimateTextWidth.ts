@@ -5,6 +5,8 @@ const GLYPH_WIDTHS = {
 };
 /** Chinese, Japanese, Korean and emoji. */
 const WIDE_GLYPH_WIDTH = 1.07;
+/** Thai vowels and tone marks, for example, which take no width. */
+const COMBINING_MARK = /\p{Mn}/u;
 
 /** For a layout that must be known before `text` can be measured. */
 export function estimateTextWidth(
@@ -18,7 +20,7 @@ export function estimateTextWidth(
     if (character === " ") width += space;
     else if (character >= "A" && character <= "Z") width += capital;
     else if (character >= "\u2600") width += WIDE_GLYPH_WIDTH;
-    else width += other;
+    else if (character < "\u0300" || !COMBINING_MARK.test(character)) width += other;
   }
   return width * fontSize;
 }

@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { NOTICE_FONT_SCALE } from "@/shared/theme/fontScale";
+import { NOTICE_FONT_SCALE } from "@/shared/theme/layout";
 
 import { type Tone, TONE_BACKGROUND_CLASSES } from "./Badge";
 import { Icon, type IconName } from "./Icon";

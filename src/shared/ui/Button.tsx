@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
 
 import { type ColorName, useThemeColors } from "@/shared/theme/colors";
-import { useIsNarrowLayout } from "@/shared/theme/fontScale";
+import { useIsNarrowLayout } from "@/shared/theme/layout";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";

@@ -30,12 +30,12 @@ export function ListCard({ children, className }: Props): ReactElement {
 
 export type CardRowPosition = { isFirst: boolean; isLast: boolean };
 
-/** Classes that make consecutive rows of a virtualized list look like one `ListCard`. */
+/** Classes that make consecutive rows of a virtualized list, equal in height, form a `ListCard`. */
 export function getCardRowClassName({ isFirst, isLast }: CardRowPosition): string {
   return clsx(
     "overflow-hidden border-x border-b border-border bg-surface",
     // Android draws nothing inside a rounded view after one of its border widths is unset.
-    isFirst ? "rounded-t-card border-t" : "border-t-0",
+    isFirst ? "rounded-t-card border-t" : "border-t-0 pt-px",
     isLast && "rounded-b-card",
   );
 }

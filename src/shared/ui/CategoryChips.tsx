@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
 
-import { useIsNarrowLayout } from "@/shared/theme/fontScale";
+import { useIsNarrowLayout } from "@/shared/theme/layout";
 import { listKeys } from "@/shared/utils/collections";
 
 import { Chip, ChipGroup } from "./Chip";

@@ -4,6 +4,8 @@ import { type ReactElement, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { GUTTER_WIDTH } from "@/shared/theme/layout";
+
 import { Toast } from "./Toast";
 
 /** Bottom padding that lets a list's last row scroll clear of a floating button. */
@@ -29,5 +31,11 @@ export function FloatingArea({ children, hasBottomBar = false }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  area: { position: "absolute", left: 20, right: 20, gap: 12, pointerEvents: "box-none" },
+  area: {
+    position: "absolute",
+    left: GUTTER_WIDTH,
+    right: GUTTER_WIDTH,
+    gap: 12,
+    pointerEvents: "box-none",
+  },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
 import { useShadowStyle } from "@/shared/theme/colors";
-import { COMPACT_FONT_SCALE } from "@/shared/theme/fontScale";
+import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";

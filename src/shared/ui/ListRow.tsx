@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import type { ColorName } from "@/shared/theme/colors";
-import { useIsTextLarge } from "@/shared/theme/fontScale";
+import { useIsTextLarge } from "@/shared/theme/layout";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";

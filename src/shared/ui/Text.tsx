@@ -2,11 +2,7 @@ import { type ReactElement, useContext } from "react";
 import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
 
 import { type ColorName, useThemeColors } from "@/shared/theme/colors";
-import {
-  COMPACT_FONT_SCALE,
-  MAX_FONT_SCALE,
-  SystemFontScaleContext,
-} from "@/shared/theme/fontScale";
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, SystemFontScaleContext } from "@/shared/theme/layout";
 import { TEXT_STYLES, type TextVariant } from "@/shared/theme/typography";
 
 type Props = Omit<TextProps, "allowFontScaling" | "maxFontSizeMultiplier"> & {

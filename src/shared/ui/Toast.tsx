@@ -3,7 +3,7 @@ import { AccessibilityInfo, Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
 import { useRuntime } from "@/shared/RuntimeContext";
-import { NOTICE_FONT_SCALE } from "@/shared/theme/fontScale";
+import { NOTICE_FONT_SCALE } from "@/shared/theme/layout";
 
 import type { ToastContent } from "./createToastStore";
 import { Text } from "./Text";

@@ -1,7 +1,6 @@
-import { FLOATING_AREA_CLEARANCE } from "./FloatingArea";
+import { GUTTER_WIDTH } from "@/shared/theme/layout";
 
-/** The width of Tailwind's `gutter`, for layout calculations and for lists, which take no classes. */
-export const GUTTER_WIDTH = 20;
+import { FLOATING_AREA_CLEARANCE } from "./FloatingArea";
 
 /** The props that every `FlashList` shares. */
 export const LIST_PROPS = {

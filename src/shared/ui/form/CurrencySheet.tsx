@@ -2,10 +2,10 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { GUTTER_WIDTH } from "@/shared/theme/layout";
 import { listCurrencies, searchCurrencies } from "@/shared/utils/currencies";
 
 import { EmptyState } from "../EmptyState";
-import { GUTTER_WIDTH } from "../listProps";
 import { ListRow } from "../ListRow";
 import { SearchInput } from "./SearchInput";
 import { useCurrentOverlay } from "../overlay/OverlayContext";

@@ -14,7 +14,7 @@ import {
 } from "react-native";
 
 import { useThemeColors } from "@/shared/theme/colors";
-import { MAX_FONT_SCALE } from "@/shared/theme/fontScale";
+import { MAX_FONT_SCALE } from "@/shared/theme/layout";
 import { TEXT_STYLES } from "@/shared/theme/typography";
 
 import { OverlayContext } from "../overlay/OverlayContext";

@@ -3,6 +3,9 @@ import { useWindowDimensions } from "react-native";
 
 import { clampValue } from "@/shared/utils/collections";
 
+/** The width of Tailwind's `gutter`, for layout calculations and for lists, which take no classes. */
+export const GUTTER_WIDTH = 20;
+
 /** The largest factor by which the system's text size setting enlarges text. */
 export const MAX_FONT_SCALE = 2;
 /** The limit for serif titles, and for text in a bar, badge or chip of fixed size. */
@@ -11,6 +14,7 @@ export const COMPACT_FONT_SCALE = 1.3;
 export const NOTICE_FONT_SCALE = 1.5;
 
 const MIN_REGULAR_LAYOUT_WIDTH = 360;
+const MIN_REGULAR_SCREEN_HEIGHT = 600;
 
 /** The system's text size setting, as a factor. */
 export const SystemFontScaleContext = createContext(1);
@@ -28,4 +32,8 @@ export function useIsNarrowLayout(): boolean {
 /** True when text is so large that two columns of it must be stacked. */
 export function useIsTextLarge(): boolean {
   return useFontScale() > COMPACT_FONT_SCALE;
+}
+
+export function useIsScreenShort(): boolean {
+  return useWindowDimensions().height < MIN_REGULAR_SCREEN_HEIGHT;
 }
