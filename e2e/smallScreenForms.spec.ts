@@ -74,5 +74,5 @@ test("Save scrolls to a missing date that is below the screen", async ({ page, a
 
   await pressButton(page, "Save");
 
-  await expect(page.getByText("Choose a start date.")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText("Choose the start and end dates.")).toBeInViewport({ ratio: 1 });
 });

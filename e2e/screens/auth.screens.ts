@@ -55,6 +55,6 @@ test("a database that cannot be opened", async ({ page }) => {
   await page.addInitScript(() => Object.assign(window, { Worker: undefined }));
   await page.addInitScript(() => Object.assign(console, { error: console.warn }));
   await page.goto("/");
-  await expect(getButton(page, "Try again")).toBeVisible();
+  await expect(getButton(page, "Retry")).toBeVisible();
   await captureScreen(page, "app-error");
 });

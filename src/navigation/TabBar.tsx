@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
+import { MAX_COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { Icon } from "@/shared/ui/Icon";
 import { TAB_ROLE } from "@/shared/ui/tabRole";
 import { Text } from "@/shared/ui/Text";
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <Text
               variant={isSelected ? "captionStrong" : "caption"}
               color={color}
-              maxFontScale={COMPACT_FONT_SCALE}
+              maxFontScale={MAX_COMPACT_FONT_SCALE}
             >
               {name}
             </Text>

@@ -15,7 +15,7 @@ export function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement
         title="Something went wrong"
         message="Everything you saved is still on this phone. If this keeps happening, check that it has free storage."
       >
-        <Button label="Try again" onPress={resetErrorBoundary} />
+        <Button label="Retry" onPress={resetErrorBoundary} />
       </EmptyState>
     </View>
   );

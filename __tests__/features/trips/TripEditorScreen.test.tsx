@@ -40,7 +40,7 @@ it("shows each missing or invalid field on Save", async () => {
   await pressButton("Save");
   expect(screen.getAllByRole("alert").map((alert) => alert.props.children)).toEqual([
     "Give your trip a name.",
-    "Choose a start date.",
+    "Choose the start and end dates.",
     "“1.500” could mean two things. Type 1500, or use at most 2 decimals.",
   ]);
 });

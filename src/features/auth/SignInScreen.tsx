@@ -42,6 +42,8 @@ export function SignInScreen(): ReactElement {
     insets.top + MIN_COVER_HEIGHT,
     MAX_COVER_HEIGHT,
   );
+  // A compact cover has room for either the route or the Close button.
+  const isCoverCompact = coverHeight <= MAX_COMPACT_COVER_HEIGHT;
   const hasExpiredSession = useCurrentUser() !== null;
   // The light status bar needs a dark background once the cover has scrolled away.
   const [isScrolled, setIsScrolled] = useState(false);
@@ -57,13 +59,9 @@ export function SignInScreen(): ReactElement {
       >
         <View className="justify-end px-gutter pb-5" style={{ height: coverHeight }}>
           <RouteCover
-            route={COVER_ROUTE}
+            route={hasExpiredSession && isCoverCompact ? [] : COVER_ROUTE}
             palette={PALETTE}
-            layout={
-              coverHeight > MAX_COMPACT_COVER_HEIGHT
-                ? COVER_LAYOUTS.signIn
-                : COVER_LAYOUTS.signInCompact
-            }
+            layout={isCoverCompact ? COVER_LAYOUTS.signInCompact : COVER_LAYOUTS.signIn}
           />
           {hasExpiredSession && (
             <View className="absolute right-4" style={{ top: insets.top + 8 }}>

@@ -21,7 +21,7 @@ type Props = { totals: CategoryTotal[]; currency: string };
 
 export function CategoryChart({ totals, currency }: Props): ReactElement | null {
   const fontScale = useFontScale();
-  const isBarBelow = useIsTextLarge();
+  const isStacked = useIsTextLarge();
   const largestTotal = totals[0]?.total;
   if (!largestTotal) return null;
 
@@ -38,22 +38,22 @@ export function CategoryChart({ totals, currency }: Props): ReactElement | null 
             <View
               className={clsx(
                 "flex-row items-center gap-x-3",
-                isBarBelow && "flex-wrap justify-between",
+                isStacked && "flex-wrap justify-between",
               )}
             >
               <Text variant="secondary" style={{ minWidth: LABEL_WIDTH * fontScale }}>
                 {EXPENSE_CATEGORIES[category].label}
               </Text>
-              {!isBarBelow && <View className="flex-1">{bar}</View>}
+              {!isStacked && <View className="flex-1">{bar}</View>}
               <Text
                 variant="secondaryStrong"
                 className="text-right"
-                style={!isBarBelow && { minWidth: amountWidth }}
+                style={!isStacked && { minWidth: amountWidth }}
               >
                 {formatMoney(total, currency)}
               </Text>
             </View>
-            {isBarBelow && bar}
+            {isStacked && bar}
           </View>
         );
       })}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
 import { Pressable, View } from "react-native";
 
-import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
+import { MAX_COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { TEXT_STYLES } from "@/shared/theme/typography";
 import { CurrencySheet } from "@/shared/ui/form/CurrencySheet";
 import { FieldRow } from "@/shared/ui/form/Field";
@@ -53,7 +53,7 @@ export function AmountField({
       placeholder="0"
       inputMode="decimal"
       autoFocus={autoFocus}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={[TEXT_STYLES.amountInput, amount.length > MAX_LARGE_AMOUNT_LENGTH && { fontSize: 24 }]}
       accessory={
         <Pressable

@@ -70,7 +70,7 @@ function NextTripPrompt({ onNewTrip }: Pick<Props, "onNewTrip">): ReactElement {
         title="Where to next?"
         message="Your next trip will show up here, with each day's plans."
       >
-        <Button label="Plan a trip" onPress={onNewTrip} />
+        <Button icon="add" label="New trip" onPress={onNewTrip} />
       </EmptyState>
     </Card>
   );

@@ -7,7 +7,7 @@ import { selectItemsByDate } from "@/features/itinerary/sortDayItems";
 import type { Trip } from "@/shared/sync/entities";
 import { useTripRecords } from "@/shared/sync/hooks";
 import { getTripPalette } from "@/shared/theme/colors";
-import { COMPACT_FONT_SCALE, GUTTER_WIDTH, useIsNarrowLayout } from "@/shared/theme/layout";
+import { MAX_COMPACT_FONT_SCALE, GUTTER_WIDTH, useIsNarrowLayout } from "@/shared/theme/layout";
 import { Button } from "@/shared/ui/Button";
 import { Card } from "@/shared/ui/Card";
 import type { CoverLayout } from "@/shared/ui/cover/coverLayouts";
@@ -25,7 +25,7 @@ import { UpNextItems } from "./UpNextItems";
 const CARD_PADDING = 16;
 
 /** Fits the route above a title of two lines. */
-function createCoverLayout(width: number): CoverLayout {
+function createCardCoverLayout(width: number): CoverLayout {
   return {
     width,
     height: 160,
@@ -56,9 +56,14 @@ export function UpNextCard({ trip, today }: Props): ReactElement {
         <RouteCover
           route={trip.destinations}
           palette={getTripPalette(trip.id)}
-          layout={createCoverLayout(cardWidth)}
+          layout={createCardCoverLayout(cardWidth)}
         />
-        <Text variant="label" color="coverText" maxFontScale={COMPACT_FONT_SCALE} className="mb-1">
+        <Text
+          variant="label"
+          color="coverText"
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
+          className="mb-1"
+        >
           {isOngoing
             ? `Day ${getDayNumber(trip, today)} of ${countDays(trip)}`
             : `Starts ${formatCountdown(trip, today)}`}

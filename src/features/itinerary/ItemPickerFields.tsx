@@ -7,16 +7,17 @@ import { PlaceSearchSheet } from "@/features/places/PlaceSearchSheet";
 import { useOpenDirections } from "@/features/places/useOpenDirections";
 import { useRuntime } from "@/shared/RuntimeContext";
 import type { Trip } from "@/shared/sync/entities";
-import { useIsNarrowLayout } from "@/shared/theme/layout";
+import { useIsNarrowLayout, useIsWideLayout } from "@/shared/theme/layout";
 import { Button } from "@/shared/ui/Button";
 import { PickerField } from "@/shared/ui/form/PickerField";
 import { IconButton } from "@/shared/ui/IconButton";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { isDateInRange } from "@/shared/utils/dates";
-import { formatDateWithWeekday, formatShortDate, formatTime } from "@/shared/utils/formatDates";
+import { formatDateWithWeekday, formatTime } from "@/shared/utils/formatDates";
 import { createRegion, MAP_SPANS } from "@/shared/utils/geo";
 
 import { DayPickerSheet } from "./DayPickerSheet";
+import { formatFormerDate } from "./itemBadge";
 import { EMPTY_PLACE, type ItemFormOutput, type ItemFormValues } from "./itemFormSchema";
 
 const DEFAULT_TIME = "09:00";
@@ -29,11 +30,11 @@ type Props = {
 
 function formatDayValue(trip: Trip, date: string | null): string {
   if (date === null) return "Unscheduled";
-  return isDateInRange(date, trip) ? formatDateWithWeekday(date) : `Was ${formatShortDate(date)}`;
+  return isDateInRange(date, trip) ? formatDateWithWeekday(date) : formatFormerDate(date);
 }
 
 export function DayAndTimeFields({ control, trip }: Props): ReactElement {
-  const isStacked = useIsNarrowLayout();
+  const isStacked = !useIsWideLayout();
   const className = isStacked ? undefined : "flex-1";
   return (
     <View className={isStacked ? "gap-4" : "flex-row gap-3"}>

@@ -4,15 +4,16 @@ import { type AccessibilityActionEvent, Pressable, View } from "react-native";
 
 import { useShadowStyle } from "@/shared/theme/colors";
 import { useIsNarrowLayout } from "@/shared/theme/layout";
-import { Badge, type Tone } from "@/shared/ui/Badge";
+import { Badge } from "@/shared/ui/Badge";
 import { getCardRowClassName } from "@/shared/ui/Card";
 import { DragHandle } from "@/shared/ui/reorder/DragHandle";
 import { type RowDragState } from "@/shared/ui/reorder/ReorderableList";
 import { useRowFocus } from "@/shared/ui/reorder/useRowFocus";
 import { Text } from "@/shared/ui/Text";
-import { formatShortDate, formatTime } from "@/shared/utils/formatDates";
+import { formatTime } from "@/shared/utils/formatDates";
 
 import type { ItemRow } from "./buildItineraryLayout";
+import { describeBadge } from "./itemBadge";
 import { ItemTime } from "./ItemTime";
 import { hasTimeColumn } from "./rowMetrics";
 import type { ItemAction, RunItemAction } from "./useItemActions";
@@ -41,15 +42,15 @@ export const ItineraryItemRow = memo(function ItineraryItemRow({
   onAction,
 }: Props): ReactElement {
   const shadowStyle = useShadowStyle();
-  const { focusRef, retainFocus } = useRowFocus(item.id);
+  const { focusRef, requestFocusOnRemount } = useRowFocus(item.id);
   const isUnscheduled = sectionDate === null;
   const subtitle = [item.placeName, item.note?.replace(/\s+/g, " ")].filter(Boolean).join(" · ");
-  const badge = getBadge(isNext, isUnscheduled ? item.date : null);
+  const badge = describeBadge(item, { isUnscheduled, isNext });
   const subtitleBadge = useIsNarrowLayout() ? badge : null;
   const labelParts = [item.title, item.time && formatTime(item.time), subtitle, badge?.label];
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    retainFocus();
+    requestFocusOnRemount();
     onAction(nativeEvent.actionName as ItemAction, item);
   }
 
@@ -100,12 +101,3 @@ export const ItineraryItemRow = memo(function ItineraryItemRow({
     </View>
   );
 });
-
-/** `formerDate` is the date of an item that is outside its trip. */
-function getBadge(
-  isNext: boolean,
-  formerDate: string | null,
-): { label: string; tone: Tone } | null {
-  if (formerDate !== null) return { label: `Was ${formatShortDate(formerDate)}`, tone: "warning" };
-  return isNext ? { label: "Next", tone: "accent" } : null;
-}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { COMPACT_FONT_SCALE, useIsNarrowLayout } from "@/shared/theme/layout";
+import { MAX_COMPACT_FONT_SCALE, useIsNarrowLayout } from "@/shared/theme/layout";
 import { Badge } from "@/shared/ui/Badge";
 import { IconButton } from "@/shared/ui/IconButton";
 import { Text } from "@/shared/ui/Text";
@@ -36,7 +36,7 @@ export const DayHeaderRow = memo(function DayHeaderRow({
           <Text
             variant="label"
             color="textMuted"
-            maxFontScale={COMPACT_FONT_SCALE}
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
             numberOfLines={2}
             className="shrink pt-1"
           >
@@ -89,7 +89,7 @@ export const UnscheduledHeaderRow = memo(function UnscheduledHeaderRow({
         variant="secondary"
         color="textMuted"
         numberOfLines={1}
-        maxFontScale={COMPACT_FONT_SCALE}
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
         className="-mt-1"
       >
         Ideas, and plans outside your dates.

@@ -2,16 +2,17 @@
 
 import type { ItineraryItem } from "@/shared/sync/entities";
 import { estimateTextWidth } from "@/shared/theme/estimateTextWidth";
+import { TEXT_STYLES } from "@/shared/theme/typography";
 
-const TITLE_FONT_SIZE = 15;
-const TITLE_LINE_HEIGHT = 21;
-const SUBTITLE_LINE_HEIGHT = 18;
+import { getBadgeType, type ItemRowState } from "./itemBadge";
+
+const { fontSize: TITLE_FONT_SIZE, lineHeight: TITLE_LINE_HEIGHT } = TEXT_STYLES.bodyStrong;
+const SUBTITLE_LINE_HEIGHT = TEXT_STYLES.secondary.lineHeight;
 const ITEM_VERTICAL_PADDING = 23;
 const MIN_ITEM_HEIGHT = 52;
 /** Screen gutters, card borders, left padding and the drag handle. */
 const ITEM_HORIZONTAL_SPACE = 110;
-const FORMER_DATE_BADGE_WIDTH = 92;
-const NEXT_BADGE_WIDTH = 54;
+const BADGE_WIDTHS = { formerDate: 92, next: 54, none: 0 };
 
 export type RowMetrics = {
   listWidth: number;
@@ -39,17 +40,15 @@ export function calculateEmptyRowHeight({ fontScale }: RowMetrics): number {
 
 export function calculateItemRowSize(
   item: ItineraryItem,
-  { isUnscheduled, isNext }: { isUnscheduled: boolean; isNext: boolean },
+  state: ItemRowState,
   metrics: RowMetrics,
 ): ItemRowSize {
   const { listWidth, fontScale, timeColumnWidth, isNarrow } = metrics;
-  const badgeWidth =
-    (isUnscheduled && item.date !== null ? FORMER_DATE_BADGE_WIDTH : 0) +
-    (isNext ? NEXT_BADGE_WIDTH : 0);
+  const badgeWidth = BADGE_WIDTHS[getBadgeType(item, state)];
   const maxTitleWidth =
     listWidth -
     ITEM_HORIZONTAL_SPACE -
-    (hasTimeColumn(item, isUnscheduled) ? timeColumnWidth : 0) -
+    (hasTimeColumn(item, state.isUnscheduled) ? timeColumnWidth : 0) -
     (isNarrow ? 0 : badgeWidth);
   const titleWidth = estimateTextWidth(item.title, "sans", TITLE_FONT_SIZE * fontScale);
   const titleLineCount = titleWidth > maxTitleWidth ? 2 : 1;

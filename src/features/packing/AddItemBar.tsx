@@ -12,7 +12,7 @@ import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { listKeys } from "@/shared/utils/collections";
 
 import { PACKING_CATEGORIES, type PackingCategory } from "./packingCategories";
-import { packingNameSchema } from "./packingItemSchema";
+import { MAX_PACKING_NAME_LENGTH, packingNameSchema } from "./packingItemSchema";
 
 type Props = {
   category: PackingCategory;
@@ -34,8 +34,10 @@ export function AddItemBar({ category, onCategoryChange, onAdd }: Props): ReactE
   }));
   const { icon, label } = PACKING_CATEGORIES[category];
 
-  const { data: name, error } = packingNameSchema.safeParse(text);
-  const errorMessage = text.trim() === "" ? undefined : error?.issues[0]?.message;
+  const name = packingNameSchema.safeParse(text).data;
+  // The message has no count, so that a screen reader does not repeat it for each character.
+  const isTooLong = name === undefined && text.length > MAX_PACKING_NAME_LENGTH;
+  const errorMessage = isTooLong ? `Keep it to ${MAX_PACKING_NAME_LENGTH} characters.` : undefined;
 
   async function submitItem(): Promise<void> {
     inputRef.current?.focus();

@@ -56,7 +56,7 @@ export function PackingItemSheet({ item, onDelete }: Props): ReactElement {
       isDirty={isDirty}
       footer={<FormButtons onSave={saveItem} onDelete={deleteItem} isSaveDisabled={isSubmitting} />}
     >
-      <TextField control={control} name="name" label="Name" returnKeyType="done" />
+      <TextField control={control} name="name" label="Name" isWrapping returnKeyType="done" />
       <CategoryPicker
         options={PACKING_CATEGORIES}
         value={category.value}

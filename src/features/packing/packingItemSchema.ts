@@ -5,9 +5,13 @@ import { createTextSchema } from "@/shared/utils/text";
 
 import type { PackingCategory } from "./packingCategories";
 
+export const MAX_PACKING_NAME_LENGTH = 50;
 export const MAX_QUANTITY = 99;
 
-export const packingNameSchema = createTextSchema(50).min(1, "Give this item a name.");
+export const packingNameSchema = createTextSchema(MAX_PACKING_NAME_LENGTH).min(
+  1,
+  "Give this item a name.",
+);
 
 export const packingItemSchema = z.object({
   name: packingNameSchema,

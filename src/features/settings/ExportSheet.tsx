@@ -38,6 +38,7 @@ export function ExportSheet(): ReactElement {
       );
     },
   });
+  const idleLabel = isSuccess ? "Download again" : "Download";
 
   return (
     <Sheet title="Download my data">
@@ -45,7 +46,7 @@ export function ExportSheet(): ReactElement {
         footer={
           <Button
             icon="download-outline"
-            label={isPending ? "Preparing your file…" : "Download"}
+            label={isPending ? "Preparing your file…" : idleLabel}
             onPress={exportData}
             isLoading={isPending}
           />

@@ -17,7 +17,7 @@ const STATEMENTS: { icon: IconName; title: string; text: string }[] = [
   {
     icon: "person-outline",
     title: "Your account",
-    text: "Your email, display name and default currency, with either your Google account's id or a scrambled form of your password.",
+    text: "Your email, display name and default currency, with either your Google account's ID or a scrambled form of your password.",
   },
   {
     icon: "trail-sign-outline",

@@ -41,7 +41,13 @@ export function ProfileSection({ user }: { user: User }): ReactElement {
           }
         />
       </ListCard>
-      {variables && <RequestErrorBanner error={error} onRetry={() => mutate(variables)} />}
+      {variables && (
+        <RequestErrorBanner
+          prefix="Currency not saved. "
+          error={error}
+          onRetry={() => mutate(variables)}
+        />
+      )}
     </View>
   );
 }

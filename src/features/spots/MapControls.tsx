@@ -2,8 +2,8 @@ import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
 
-import { type ColorName, useShadowStyle, useThemeColors } from "@/shared/theme/colors";
-import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
+import { useShadowStyle, useThemeColors } from "@/shared/theme/colors";
+import { MAX_COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { Icon, type IconName } from "@/shared/ui/Icon";
 import { Text } from "@/shared/ui/Text";
 
@@ -35,7 +35,6 @@ type MapButtonProps = {
   label: string;
   icon: IconName;
   onPress: () => void;
-  isPrimary?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
 };
@@ -57,12 +56,10 @@ export function MapButton({
   label,
   icon,
   onPress,
-  isPrimary = false,
   isDisabled = false,
   isLoading = false,
 }: MapButtonProps): ReactElement {
   const colors = useThemeColors();
-  const color: ColorName = isPrimary ? "onPrimary" : "text";
   return (
     <Pressable
       role="button"
@@ -71,17 +68,16 @@ export function MapButton({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={clsx(
-        "min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full px-2.5 active:opacity-70",
-        isPrimary ? "bg-primary" : "bg-surface",
+        "min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full px-2.5 active:bg-surface-muted",
         isDisabled && "opacity-40",
       )}
     >
       {isLoading ? (
-        <ActivityIndicator color={colors[color]} aria-hidden />
+        <ActivityIndicator color={colors.accent} aria-hidden />
       ) : (
-        <Icon name={icon} color={color} />
+        <Icon name={icon} color="accent" />
       )}
-      <Text variant="bodyStrong" color={color} maxFontScale={COMPACT_FONT_SCALE}>
+      <Text variant="bodyStrong" maxFontScale={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Pressable>
@@ -92,7 +88,7 @@ export function MapButton({
 export function MapCaption({ text }: { text: string }): ReactElement {
   return (
     <View className="shrink rounded-full border border-border bg-surface px-3 py-1">
-      <Text variant="captionStrong" color="textMuted" maxFontScale={COMPACT_FONT_SCALE}>
+      <Text variant="captionStrong" color="textMuted" maxFontScale={MAX_COMPACT_FONT_SCALE}>
         {text}
       </Text>
     </View>

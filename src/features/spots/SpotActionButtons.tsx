@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { useOpenDirections } from "@/features/places/useOpenDirections";
 import type { Spot } from "@/shared/api/types";
+import { useIsNarrowLayout } from "@/shared/theme/layout";
 import { Button } from "@/shared/ui/Button";
 import { Icon } from "@/shared/ui/Icon";
 import { useCurrentOverlay } from "@/shared/ui/overlay/OverlayContext";
@@ -17,6 +18,7 @@ type Props = { spot: Spot; isOffline: boolean; onEdit: () => void; onNewTrip: ()
 export function SpotActionButtons({ spot, isOffline, onEdit, onNewTrip }: Props): ReactElement {
   const { close } = useCurrentOverlay();
   const openDirections = useOpenDirections();
+  const hasIcons = !useIsNarrowLayout();
   const actions = useSpotActions(spot);
   const addToItinerary = useAddToItinerary({
     onAdded: close,
@@ -35,7 +37,7 @@ export function SpotActionButtons({ spot, isOffline, onEdit, onNewTrip }: Props)
         ) : (
           <Button
             variant="secondary"
-            icon="arrow-up"
+            icon={hasIcons ? "arrow-up" : undefined}
             label={`Up-vote · ${spot.upvotes.toLocaleString()}`}
             isDisabled={isOffline || spot.status === "hidden"}
             isLoading={actions.pendingType === "upvote"}
@@ -45,7 +47,7 @@ export function SpotActionButtons({ spot, isOffline, onEdit, onNewTrip }: Props)
         )}
         <Button
           variant="secondary"
-          icon="navigate-outline"
+          icon={hasIcons ? "navigate-outline" : undefined}
           label="Directions"
           onPress={() => openDirections(spot)}
           className="grow"
@@ -64,6 +66,7 @@ export function SpotActionButtons({ spot, isOffline, onEdit, onNewTrip }: Props)
             />
             <Button
               variant="link"
+              color="danger"
               icon="trash-outline"
               label="Delete"
               isDisabled={isOffline}
@@ -89,7 +92,7 @@ export function SpotActionButtons({ spot, isOffline, onEdit, onNewTrip }: Props)
 /** Replaces the Up-vote button, because a vote cannot be repeated or withdrawn. */
 function VotedLabel({ upvotes }: { upvotes: number }): ReactElement {
   return (
-    <View className="min-h-control grow flex-row items-center justify-center gap-2 rounded-full bg-accent-subtle px-4 py-2">
+    <View className="min-h-control grow flex-row items-center justify-center gap-2 rounded-full bg-accent-subtle px-3 py-2">
       <Icon name="checkmark" color="accent" />
       <Text variant="bodyStrong" color="accent" aria-live="polite" className="shrink">
         Up-voted · {upvotes.toLocaleString()}

@@ -41,13 +41,7 @@ type RefreshErrorBannerProps = { error: Error; onRetry: () => void };
 
 export function RefreshErrorBanner({ error, onRetry }: RefreshErrorBannerProps): ReactElement {
   if (hasErrorCode(error, "invalid_session")) {
-    return (
-      <SignInAgainBanner
-        message="Sign in again to load new spots."
-
-        className="mx-gutter"
-      />
-    );
+    return <SignInAgainBanner message="Sign in again to load new spots." className="mx-gutter" />;
   }
   return (
     <Banner

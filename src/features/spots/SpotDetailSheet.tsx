@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Spot } from "@/shared/api/types";
-import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
+import { MAX_COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { Badge } from "@/shared/ui/Badge";
 import { Banner } from "@/shared/ui/Banner";
 import { Button } from "@/shared/ui/Button";
@@ -77,7 +77,12 @@ function SpotSummary({ spot, origin }: { spot: Spot; origin: Position | null }):
   return (
     <View className="flex-row items-center gap-3">
       <IconTile name={SPOT_CATEGORIES[spot.category].icon} />
-      <Text variant="mono" color="textMuted" maxFontScale={COMPACT_FONT_SCALE} className="flex-1">
+      <Text
+        variant="mono"
+        color="textMuted"
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
+        className="flex-1"
+      >
         {formatSpotSummary(spot, distanceMetres)}
       </Text>
     </View>

@@ -72,6 +72,7 @@ export function SpotEditorSheet({
         label="Name"
         placeholder="What's it called?"
         autoFocus={!spot}
+        isWrapping
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("description")}

@@ -14,7 +14,7 @@ import { clusterSpots, createSpotIndex, type SpotGroup } from "./clusterSpots";
 import { ClusterPin, DevicePositionPin, SpotPin } from "./MapPins";
 import { formatSpotSummary, SPOT_CATEGORIES } from "./spotLabels";
 
-/** The height of the floating buttons, with their margin. */
+/** The height of `MapToolbar`, with its margin. */
 const CONTROLS_HEIGHT = 74;
 
 type Props = Pick<MapViewProps, "onLongPress" | "onLoadFailure"> & {

@@ -146,9 +146,9 @@ function SpotBrowser({ destinations }: { destinations: Destination[] }): ReactEl
       <FloatingArea>
         <MapToolbar>
           {view === "map" ? (
-            <MapButton isPrimary label="List" icon="list" onPress={() => setView("list")} />
+            <MapButton label="List" icon="list" onPress={() => setView("list")} />
           ) : (
-            <MapButton isPrimary label="Map" icon="map-outline" onPress={showMap} />
+            <MapButton label="Map" icon="map-outline" onPress={showMap} />
           )}
           <MapButton
             label="Near me"

@@ -88,7 +88,7 @@ export function useSpotActions(spot: Spot): SpotActions {
     openOverlay(
       <Dialog
         title="Delete this spot?"
-        message={`“${name}” and its up-votes will be removed for everyone. This can't be undone.`}
+        message={`“${name}” and its up-votes will be removed for everyone. You can't undo this.`}
         actions={[
           { label: "Delete spot", variant: "danger", onPress: () => mutate({ type: "delete" }) },
         ]}

@@ -21,11 +21,7 @@ export function SyncBanner(): ReactElement | null {
 
   if (failure === "unauthorized") {
     return (
-      <SignInAgainBanner
-        message="Sign in again to keep syncing."
-
-        className={MARGIN_CLASS_NAME}
-      />
+      <SignInAgainBanner message="Sign in again to keep syncing." className={MARGIN_CLASS_NAME} />
     );
   }
   if (failure === "storage") {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { useSyncStatus } from "@/shared/sync/hooks";
-import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
+import { MAX_COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { Badge } from "@/shared/ui/Badge";
 import { Icon } from "@/shared/ui/Icon";
 import { Text } from "@/shared/ui/Text";
@@ -16,7 +16,7 @@ export function SyncIndicator(): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name={icon} size={18} color="textMuted" />
-      <Text variant="secondary" color="textMuted" maxFontScale={COMPACT_FONT_SCALE}>
+      <Text variant="secondary" color="textMuted" maxFontScale={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </View>

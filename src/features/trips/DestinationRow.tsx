@@ -32,10 +32,10 @@ export function DestinationRow({
   onMove,
   onRemove,
 }: Props): ReactElement {
-  const { focusRef, retainFocus } = useRowFocus(destination.id);
+  const { focusRef, requestFocusOnRemount } = useRowFocus(destination.id);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    retainFocus();
+    requestFocusOnRemount();
     onMove(nativeEvent.actionName === "moveUp" ? -1 : 1);
   }
 

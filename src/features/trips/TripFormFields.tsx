@@ -47,6 +47,7 @@ export function RouteFields({ form, tripId }: Props & { tripId: string }): React
         control={control}
         name="name"
         label="Trip name"
+        isWrapping
         placeholder="Name it, or add a destination"
         returnKeyType="done"
       />
@@ -96,7 +97,9 @@ export function DateFields({ form: { control } }: Props): ReactElement {
   }
 
   return (
-    <FieldRow error={startError ?? endError}>
+    <FieldRow
+      error={startError && endError ? "Choose the start and end dates." : (startError ?? endError)}
+    >
       {renderField("Start date", startField, startError)}
       {renderField("End date", endField, endError)}
     </FieldRow>
@@ -112,7 +115,7 @@ export function MoneyFields({ form }: Props): ReactElement {
   function changeCurrency(code: string): void {
     if (code === currency) return;
     setValue("currency", code, { shouldDirty: true });
-    // A trip's budget is never relabelled, so another currency asks for it again.
+    // A saved budget is never relabelled, so another currency asks for it again.
     if (saved?.budget) {
       setValue("budget", code === saved.currency ? saved.budget : "", { shouldDirty: true });
     }

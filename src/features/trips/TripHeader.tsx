@@ -31,7 +31,7 @@ export const COLLAPSED_HEADER_HEIGHT = 56;
 const EXPANDED_HEADER_HEIGHT = 180;
 
 /** Fits the route between the status bar, the Edit button and the title. */
-function createCoverLayout(width: number, statusBarHeight: number): CoverLayout {
+function createHeaderCoverLayout(width: number, statusBarHeight: number): CoverLayout {
   return {
     width,
     height: statusBarHeight + EXPANDED_HEADER_HEIGHT,
@@ -73,7 +73,7 @@ export function TripHeader({ trip, isCollapsed }: Props): ReactElement {
         <RouteCover
           route={trip.destinations}
           palette={palette}
-          layout={createCoverLayout(width, top)}
+          layout={createHeaderCoverLayout(width, top)}
         />
         {!isCollapsed && <CoverText trip={trip} />}
       </Animated.View>

@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
+import { MAX_COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import { TAB_ROLE } from "@/shared/ui/tabRole";
 import { Text } from "@/shared/ui/Text";
 
@@ -40,7 +40,7 @@ export function TripTabBar({
             <Text
               variant={isActive ? "bodyStrong" : "body"}
               color={isActive ? "text" : "textMuted"}
-              maxFontScale={COMPACT_FONT_SCALE}
+              maxFontScale={MAX_COMPACT_FONT_SCALE}
             >
               {tab}
             </Text>

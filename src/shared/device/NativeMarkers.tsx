@@ -1,5 +1,6 @@
 import { dequal } from "dequal";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from "react";
+import { Platform } from "react-native";
 import { Marker } from "react-native-maps";
 
 import type { MapMarker } from "./DeviceServices";
@@ -30,15 +31,26 @@ function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
     return () => clearTimeout(timeout);
   }, []);
 
+  const markerRef = useRef<ComponentRef<typeof Marker>>(null);
+
+  function handlePress(): void {
+    // A marker with a title opens a callout, which would remain after its sheet has closed.
+    if (marker.onPress) markerRef.current?.hideCallout();
+    marker.onPress?.();
+  }
+
   // Accessibility props do not reach the native marker on either platform.
   return (
     <Marker
+      ref={markerRef}
       coordinate={{ latitude: marker.position.lat, longitude: marker.position.lon }}
       anchor={CENTER_ANCHOR}
       tracksViewChanges={!isDrawn}
       title={marker.title}
       description={marker.description}
-      onPress={() => marker.onPress?.()}
+      // On Android, `zIndex` would also change the order of insertion.
+      zIndex={Platform.OS === "ios" && marker.onPress ? 1 : undefined}
+      onPress={handlePress}
     >
       {marker.element}
     </Marker>

@@ -1,7 +1,7 @@
 /** Mean glyph widths as fractions of the font size. */
 const GLYPH_WIDTHS = {
-  sans: { space: 0.2, capital: 0.67, other: 0.547 },
-  serif: { space: 0.22, capital: 0.7, other: 0.48 },
+  sans: { space: 0.2, uppercase: 0.67, other: 0.547 },
+  serif: { space: 0.22, uppercase: 0.7, other: 0.48 },
 };
 /** Chinese, Japanese, Korean and emoji. */
 const WIDE_GLYPH_WIDTH = 1.07;
@@ -14,11 +14,11 @@ export function estimateTextWidth(
   font: keyof typeof GLYPH_WIDTHS,
   fontSize: number,
 ): number {
-  const { space, capital, other } = GLYPH_WIDTHS[font];
+  const { space, uppercase, other } = GLYPH_WIDTHS[font];
   let width = 0;
   for (const character of text) {
     if (character === " ") width += space;
-    else if (character >= "A" && character <= "Z") width += capital;
+    else if (character >= "A" && character <= "Z") width += uppercase;
     else if (character >= "\u2600") width += WIDE_GLYPH_WIDTH;
     else if (character < "\u0300" || !COMBINING_MARK.test(character)) width += other;
   }

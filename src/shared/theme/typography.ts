@@ -23,7 +23,10 @@ const SANS: TextStyle = { fontFamily: "Manrope_500Medium" };
 const SANS_BOLD: TextStyle = { fontFamily: "Manrope_700Bold" };
 const MONO: TextStyle = { fontFamily: "JetBrainsMono_500Medium" };
 
-/** Thai and Vietnamese marks rise above a title's line, and a text view clips to its padding. */
+/**
+ * Thai and Vietnamese marks rise above a title's line. `paddingTop` extends the clip bounds for
+ * them, and `marginTop` cancels the offset.
+ */
 function createTitleStyle(fontSize: number, lineHeight: number): TextStyle & { fontSize: number } {
   const paddingTop = Math.round(fontSize * 0.25);
   return { ...SERIF, fontSize, lineHeight, paddingTop, marginTop: -paddingTop };

@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
+import { MAX_COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -27,7 +27,7 @@ export function Badge({ label, tone = "accent", icon }: Props): ReactElement {
       )}
     >
       {icon && <Icon name={icon} size={15} color={tone} />}
-      <Text variant="captionStrong" color={tone} maxFontScale={COMPACT_FONT_SCALE}>
+      <Text variant="captionStrong" color={tone} maxFontScale={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </View>

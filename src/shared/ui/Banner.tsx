@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { NOTICE_FONT_SCALE } from "@/shared/theme/layout";
+import { MAX_NOTICE_FONT_SCALE } from "@/shared/theme/layout";
 
 import { type Tone, TONE_BACKGROUND_CLASSES } from "./Badge";
 import { Icon, type IconName } from "./Icon";
@@ -35,7 +35,7 @@ export function Banner({
     >
       <Icon name={icon} color={tone} />
       <Text
-        maxFontScale={NOTICE_FONT_SCALE}
+        maxFontScale={MAX_NOTICE_FONT_SCALE}
         role="alert"
         color={tone}
         className="flex-1 px-2.5 py-3"
@@ -49,7 +49,7 @@ export function Banner({
           className="justify-center self-stretch pl-1 pr-4 active:opacity-60"
         >
           <Text
-            maxFontScale={NOTICE_FONT_SCALE}
+            maxFontScale={MAX_NOTICE_FONT_SCALE}
             variant="bodyStrong"
             color={tone}
             className="underline"

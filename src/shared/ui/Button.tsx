@@ -21,6 +21,8 @@ type Props = {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Replaces the variant's text and icon colour. */
+  color?: ColorName;
   icon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -31,13 +33,13 @@ export function Button({
   label,
   onPress,
   variant = "primary",
+  color = VARIANTS[variant].color,
   icon,
   isDisabled = false,
   isLoading = false,
   className,
 }: Props): ReactElement {
   const colors = useThemeColors();
-  const { color, className: variantClassName } = VARIANTS[variant];
   const pillPaddingClassName = useIsNarrowLayout() ? "px-3" : "px-5";
   return (
     <Pressable
@@ -48,7 +50,7 @@ export function Button({
       onPress={() => onPress()}
       className={clsx(
         "flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-70",
-        variantClassName,
+        VARIANTS[variant].className,
         variant === "link" ? "px-2" : pillPaddingClassName,
         isDisabled && "opacity-40",
         className,

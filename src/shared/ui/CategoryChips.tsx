@@ -1,7 +1,8 @@
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
 
-import { useIsNarrowLayout } from "@/shared/theme/layout";
+import { useIsTextLarge, useIsWideLayout } from "@/shared/theme/layout";
 import { listKeys } from "@/shared/utils/collections";
 
 import { Chip, ChipGroup } from "./Chip";
@@ -53,7 +54,8 @@ export function CategoryPicker<Category extends string>({
   onChange,
 }: CategoryChipsProps<Category, Category>): ReactElement {
   const categories = listKeys(options);
-  const hasThreeColumns = !useIsNarrowLayout() && categories.length % 3 === 0;
+  const isTextLarge = useIsTextLarge();
+  const hasThreeColumns = useIsWideLayout() && categories.length % 3 === 0;
   return (
     <ChipGroup label="Category">
       {categories.map((category) => (
@@ -62,7 +64,11 @@ export function CategoryPicker<Category extends string>({
           {...options[category]}
           isSelected={category === value}
           onPress={() => onChange(category)}
-          className={hasThreeColumns ? "min-w-[30%] grow" : "min-w-[47%] grow"}
+          className={clsx(
+            "grow",
+            hasThreeColumns ? "min-w-[30%]" : "min-w-[47%]",
+            !isTextLarge && "basis-0",
+          )}
         />
       ))}
     </ChipGroup>

@@ -23,8 +23,8 @@ export function Chip({ label, isSelected, onPress, icon, className }: ChipProps)
       aria-checked={isSelected}
       onPress={() => onPress()}
       className={clsx(
-        "min-h-11 flex-row items-center justify-center gap-1.5 rounded-full border active:opacity-70",
-        icon ? "px-2.5" : "px-4",
+        "min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border active:opacity-70",
+        icon ? "px-1.5" : "px-3.5",
         isSelected ? "border-primary bg-primary" : "border-border bg-surface",
         className,
       )}

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
 import { useShadowStyle } from "@/shared/theme/colors";
-import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
+import { MAX_COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -24,7 +24,7 @@ export function FloatingButton({ label, onPress, isLabelVisible = false }: Props
     >
       <Icon name="add" size={26} color="onPrimary" />
       {isLabelVisible && (
-        <Text variant="bodyStrong" color="onPrimary" maxFontScale={COMPACT_FONT_SCALE}>
+        <Text variant="bodyStrong" color="onPrimary" maxFontScale={MAX_COMPACT_FONT_SCALE}>
           {label}
         </Text>
       )}

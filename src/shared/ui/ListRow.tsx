@@ -26,9 +26,9 @@ export function ListRow({
   color,
   accessory,
 }: ListRowProps): ReactElement {
-  const isValueBelow = useIsTextLarge();
-  const trailingText = isValueBelow ? undefined : value;
-  const secondaryText = subtitle ?? (isValueBelow ? value : undefined);
+  const isStacked = useIsTextLarge();
+  const trailingText = isStacked ? undefined : value;
+  const secondaryText = subtitle ?? (isStacked ? value : undefined);
   const label = [title, subtitle, value, accessory === "checkmark" && "selected"]
     .filter(Boolean)
     .join(", ");

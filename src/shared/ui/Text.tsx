@@ -2,7 +2,11 @@ import { type ReactElement, useContext } from "react";
 import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
 
 import { type ColorName, useThemeColors } from "@/shared/theme/colors";
-import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, SystemFontScaleContext } from "@/shared/theme/layout";
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  SystemFontScaleContext,
+} from "@/shared/theme/layout";
 import { TEXT_STYLES, type TextVariant } from "@/shared/theme/typography";
 
 type Props = Omit<TextProps, "allowFontScaling" | "maxFontSizeMultiplier"> & {
@@ -20,13 +24,13 @@ export function Text({
 }: Props): ReactElement {
   const colors = useThemeColors();
   // On Android, `maxFontSizeMultiplier` limits the font size but not the line height.
-  const isLimited = useContext(SystemFontScaleContext) > maxFontScale;
-  const textStyle = isLimited
+  const exceedsMaxFontScale = useContext(SystemFontScaleContext) > maxFontScale;
+  const textStyle = exceedsMaxFontScale
     ? scaleTextStyle(TEXT_STYLES[variant], maxFontScale)
     : TEXT_STYLES[variant];
   return (
     <NativeText
-      allowFontScaling={!isLimited}
+      allowFontScaling={!exceedsMaxFontScale}
       style={[textStyle, { color: colors[color] }, style]}
       {...props}
     />
@@ -35,7 +39,7 @@ export function Text({
 
 function getDefaultMaxFontScale(variant: TextVariant): number {
   const isTitle = TEXT_STYLES[variant].fontSize >= TEXT_STYLES.sectionTitle.fontSize;
-  return isTitle ? COMPACT_FONT_SCALE : MAX_FONT_SCALE;
+  return isTitle ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
 }
 
 function scaleTextStyle(style: TextStyle & { fontSize: number }, scale: number): TextStyle {

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
 import { useRuntime } from "@/shared/RuntimeContext";
-import { NOTICE_FONT_SCALE } from "@/shared/theme/layout";
+import { MAX_NOTICE_FONT_SCALE } from "@/shared/theme/layout";
 
 import type { ToastContent } from "./createToastStore";
 import { Text } from "./Text";
@@ -27,7 +27,7 @@ export function Toast(): ReactElement | null {
   const { message, onUndo } = toast;
   return (
     <View role="status" className="min-h-control flex-row items-center rounded-input bg-primary">
-      <Text maxFontScale={NOTICE_FONT_SCALE} color="onPrimary" className="flex-1 px-4 py-3">
+      <Text maxFontScale={MAX_NOTICE_FONT_SCALE} color="onPrimary" className="flex-1 px-4 py-3">
         {message}
       </Text>
       {onUndo && (
@@ -40,7 +40,7 @@ export function Toast(): ReactElement | null {
           }}
         >
           <Text
-            maxFontScale={NOTICE_FONT_SCALE}
+            maxFontScale={MAX_NOTICE_FONT_SCALE}
             variant="bodyStrong"
             color="onPrimary"
             className="underline"

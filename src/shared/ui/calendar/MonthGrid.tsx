@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { COMPACT_FONT_SCALE } from "@/shared/theme/layout";
+import { MAX_COMPACT_FONT_SCALE } from "@/shared/theme/layout";
 import {
   addDays,
   type DateRange,
@@ -54,7 +54,7 @@ export function MonthGrid(props: Props): ReactElement {
             variant="caption"
             color="textMuted"
             numberOfLines={1}
-            maxFontScale={COMPACT_FONT_SCALE}
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
             className="flex-1 text-center"
           >
             {formatWeekday(date)}
@@ -102,7 +102,7 @@ function DayCell({
     >
       <View
         className={clsx(
-          "h-11 w-11 items-center justify-center rounded-input",
+          "h-10 w-10 items-center justify-center rounded-input",
           isSelected ? "bg-primary" : isHighlighted && "bg-accent-subtle",
           isToday && !isSelected ? "border border-accent" : "border-0",
         )}
@@ -110,14 +110,14 @@ function DayCell({
         <Text
           variant={isSelected || isToday ? "bodyStrong" : "body"}
           color={isSelected ? "onPrimary" : "text"}
-          maxFontScale={COMPACT_FONT_SCALE}
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
         >
           {formatDayOfMonth(date)}
         </Text>
         {isSelectable && markedDates?.has(date) && (
           <View
             className={clsx(
-              "absolute bottom-1.5 h-1 w-1 rounded-full",
+              "absolute bottom-1 h-1 w-1 rounded-full",
               isSelected ? "bg-on-primary" : "bg-accent",
             )}
           />

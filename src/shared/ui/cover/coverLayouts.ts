@@ -9,7 +9,7 @@ export type CoverLayout = {
   hasTitleGradient: boolean;
 };
 
-/** The layouts that do not depend on a trip's name or the screen's size. */
+/** The layouts that do not depend on the screen's size. */
 export const COVER_LAYOUTS = {
   thumbnail: {
     width: 76,

@@ -43,7 +43,7 @@ export function CurrencySheet({ selectedCode, suggestedCodes, onSelect }: Props)
       <VirtualizedCard
         items={matches}
         keyExtractor={(currency) => currency.code}
-
+        keyboardDismissMode="on-drag"
         contentContainerStyle={{
           paddingHorizontal: GUTTER_WIDTH,
           paddingBottom: Math.max(keyboardHeight, insets.bottom) + 16,

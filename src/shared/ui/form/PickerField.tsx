@@ -6,7 +6,8 @@ import {
   useImperativeHandle,
   useRef,
 } from "react";
-import { Keyboard, Pressable, View } from "react-native";
+import { Pressable, View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { Icon, type IconName } from "../Icon";
 import { IconButton } from "../IconButton";
@@ -46,8 +47,9 @@ export function PickerField({
   const viewRef = useRef<View>(null);
 
   useImperativeHandle(ref, () => ({
-    focus() {
-      Keyboard.dismiss();
+    async focus() {
+      // While the keyboard hides, `ScrollBody` restores its earlier offset.
+      await KeyboardController.dismiss();
       if (viewRef.current) scrollToView?.(viewRef.current);
     },
   }));

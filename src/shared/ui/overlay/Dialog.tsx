@@ -60,7 +60,13 @@ export function Dialog({
               />
             ))}
             {actions.length > 0 ? (
-              <Button label={cancelLabel} variant="link" onPress={close} className="-mb-2" />
+              <Button
+                label={cancelLabel}
+                variant="link"
+                color="text"
+                onPress={close}
+                className="-mb-2"
+              />
             ) : (
               <Button label="OK" onPress={close} />
             )}

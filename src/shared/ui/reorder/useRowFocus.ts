@@ -3,12 +3,15 @@ import type { View } from "react-native";
 
 import { useRuntime } from "@/shared/RuntimeContext";
 
+/** Ends the request of an action that moved nothing. */
+const REMOUNT_TIMEOUT_MS = 1000;
+
 /** Holds the key of the row that an accessibility action is moving. */
 export const MovedRowContext = createContext<RefObject<string | null>>({ current: null });
 
-type RowFocus = { focusRef: RefObject<View | null>; retainFocus: () => void };
+type RowFocus = { focusRef: RefObject<View | null>; requestFocusOnRemount: () => void };
 
-/** A moved row remounts. After `retainFocus`, its `focusRef` view regains screen reader focus. */
+/** A moved row remounts, and so loses screen reader focus. This returns it to `focusRef`. */
 export function useRowFocus(rowKey: string): RowFocus {
   const { setScreenReaderFocus } = useRuntime().services;
   const movedRowKeyRef = useContext(MovedRowContext);
@@ -20,9 +23,10 @@ export function useRowFocus(rowKey: string): RowFocus {
     setScreenReaderFocus(focusRef.current!);
   }, [movedRowKeyRef, rowKey, setScreenReaderFocus]);
 
-  function retainFocus(): void {
+  function requestFocusOnRemount(): void {
     movedRowKeyRef.current = rowKey;
+    setTimeout(() => (movedRowKeyRef.current = null), REMOUNT_TIMEOUT_MS);
   }
 
-  return { focusRef, retainFocus };
+  return { focusRef, requestFocusOnRemount };
 }
