@@ -6,7 +6,8 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 2000 };
 
 const parseAmount = (input: string, currency = "EUR") =>
   parseDecimalInput(input, { kind: "amount", currency });
-const parseRate = (input: string) => parseDecimalInput(input, { kind: "rate" });
+const parseRate = (input: string, currency = "EUR") =>
+  parseDecimalInput(input, { kind: "rate", currency });
 
 it.each([
   ["12,50", "12.50"],
@@ -69,6 +70,16 @@ it.each([
   ["0.000000000001", "0.000000000001"],
 ])("parses the rate %j as %s", (input, expected) => {
   expect(parseRate(input)).toEqual({ value: expected });
+});
+
+it("says how to type the rate 27,000 to VND, which may be grouped", () => {
+  expect(parseRate("27,000", "VND").error).toBe(
+    "“27,000” could mean two things. Type 27000, or 27.000.",
+  );
+});
+
+it("parses a rate to JPY that has the device's decimal separator", () => {
+  expect(parseRate("163.125", "JPY")).toEqual({ value: "163.125" });
 });
 
 it("rejects a rate with 13 decimals", () => {

@@ -23,18 +23,20 @@ import { describeRate } from "./describeRate";
 import { CONVERSION_RANGE_ERROR } from "./expenseFormSchema";
 import { type RatesByCurrency, useLastRates } from "./queries";
 
-const ratesSchema = z.record(
-  z.string(),
-  z
+function createRatesSchema(
+  tripCurrency: string,
+): z.ZodType<Record<string, string>, Record<string, string>> {
+  const rateSchema = z
     .string("Enter a rate.")
     .trim()
     .min(1)
     .transform((text, context) => {
-      const { value, error } = parseDecimalInput(text, { kind: "rate" });
+      const { value, error } = parseDecimalInput(text, { kind: "rate", currency: tripCurrency });
       if (error) context.addIssue(error);
       return value ?? z.NEVER;
-    }),
-);
+    });
+  return z.record(z.string(), rateSchema);
+}
 
 /** Asks for one rate per currency, for the expenses that predate a change of the trip's currency. */
 export function RateSheet({ trip }: { trip: Trip }): ReactElement | null {
@@ -64,7 +66,7 @@ function RateForm({ tripCurrency, expenses, lastRates }: RateFormProps): ReactEl
     setError,
     formState: { isDirty, isSubmitting },
   } = useForm<Record<string, string>>({
-    resolver: zodResolver(ratesSchema),
+    resolver: zodResolver(createRatesSchema(tripCurrency)),
     defaultValues: Object.fromEntries(
       groups.map(([currency]) => [currency, formatDecimalInput(lastRates.get(currency) ?? "")]),
     ),
@@ -108,7 +110,10 @@ function RateForm({ tripCurrency, expenses, lastRates }: RateFormProps): ReactEl
         have a rate.
       </Text>
       {groups.map(([currency, group], index) => {
-        const { value: rate } = parseDecimalInput(typedRates[currency] ?? "", { kind: "rate" });
+        const { value: rate } = parseDecimalInput(typedRates[currency] ?? "", {
+          kind: "rate",
+          currency: tripCurrency,
+        });
         return (
           <View key={currency} className="gap-1.5">
             <TextField

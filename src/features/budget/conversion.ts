@@ -1,11 +1,7 @@
 import { Big } from "big.js";
 
 import type { Expense } from "@/shared/sync/entities";
-import {
-  AMOUNT_DECIMAL_PLACES,
-  MAX_AMOUNT,
-  RATE_DECIMAL_PLACES,
-} from "@/shared/utils/parseDecimalInput";
+import { AMOUNT_DECIMAL_PLACES, MAX_AMOUNT, RATE_DECIMAL_PLACES } from "@/shared/utils/moneyLimits";
 
 /** One expense, or the sum of several that have the same two currencies. */
 export type ExpenseAmounts = Pick<

@@ -54,7 +54,9 @@ function parseRate(
   if (conversion.text.trim() === "") {
     return { error: `Enter the rate, or the amount in ${tripCurrency}.` };
   }
-  if (conversion.typedField === "rate") return parseDecimalInput(conversion.text, { kind: "rate" });
+  if (conversion.typedField === "rate") {
+    return parseDecimalInput(conversion.text, { kind: "rate", currency: tripCurrency });
+  }
 
   const converted = parseDecimalInput(conversion.text, { kind: "amount", currency: tripCurrency });
   if (converted.value === undefined || amount === undefined) return { error: converted.error };

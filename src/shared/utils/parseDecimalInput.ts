@@ -1,12 +1,11 @@
 import { Big } from "big.js";
 
 import { hasMinorUnits } from "./currencies";
+import { DEVICE_LOCALE } from "./locale";
+import { AMOUNT_DECIMAL_PLACES, MAX_AMOUNT, RATE_DECIMAL_PLACES } from "./moneyLimits";
 
-export const MAX_AMOUNT = "9999999999.99";
-export const AMOUNT_DECIMAL_PLACES = 2;
-export const RATE_DECIMAL_PLACES = 12;
-
-export type DecimalInputKind = { kind: "amount"; currency: string } | { kind: "rate" };
+/** For a rate, `currency` is the currency that it converts to. */
+type DecimalInputOptions = { kind: "amount" | "rate"; currency: string };
 
 /** `value` is a plain decimal string. `error` is the text to show beside the field. */
 export type DecimalInputResult =
@@ -19,10 +18,10 @@ const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 const GROUPED_INTEGER = /^(?:[1-9]\d{0,2}([.,])(?:\d{3}\1)*|[1-9]\d?,(?:\d{2},)+)\d{3}$/;
 
 /** One separator before three digits, as in 50.000, is either grouping or a decimal point. */
-const AMBIGUOUS_AMOUNT = /^[1-9]\d*[.,]\d{3}$/;
+const AMBIGUOUS_NUMBER = /^[1-9]\d*[.,]\d{3}$/;
 
 /** Parses a positive number that was typed with a comma or a dot as the decimal separator. */
-export function parseDecimalInput(input: string, options: DecimalInputKind): DecimalInputResult {
+export function parseDecimalInput(input: string, options: DecimalInputOptions): DecimalInputResult {
   const text = normalizeNumberText(input);
   if (/^[-−][\d.,]+$/.test(text)) return { error: "Enter a number above 0." };
   if (!/^[\d.,]+$/.test(text) || !/\d/.test(text)) return NOT_A_NUMBER;
@@ -43,17 +42,13 @@ export function normalizeNumberText(input: string): string {
     });
 }
 
-function removeGrouping(text: string, options: DecimalInputKind): DecimalInputResult {
+function removeGrouping(text: string, options: DecimalInputOptions): DecimalInputResult {
   const digits = text.replace(/[.,]/g, "");
   const separatorCount = text.length - digits.length;
   if (separatorCount === 0) return { value: text };
 
   if (separatorCount > 1 && GROUPED_INTEGER.test(text)) return { value: digits };
-  if (options.kind === "amount" && AMBIGUOUS_AMOUNT.test(text)) {
-    return hasMinorUnits(options.currency)
-      ? { error: `“${text}” could mean two things. Type ${digits}, or use at most 2 decimals.` }
-      : { value: digits };
-  }
+  if (AMBIGUOUS_NUMBER.test(text)) return resolveSeparator(text, options);
 
   const separatorIndex = Math.max(text.lastIndexOf("."), text.lastIndexOf(","));
   const integerPart = text.slice(0, separatorIndex);
@@ -65,7 +60,28 @@ function removeGrouping(text: string, options: DecimalInputKind): DecimalInputRe
   return { value: `${integerPart.replace(/[.,]/g, "")}.${text.slice(separatorIndex + 1)}` };
 }
 
-function checkRange(value: Big, { kind }: DecimalInputKind): DecimalInputResult {
+/** `text` matches `AMBIGUOUS_NUMBER`. */
+function resolveSeparator(
+  text: string,
+  { kind, currency }: DecimalInputOptions,
+): DecimalInputResult {
+  const replaceSeparator = (separator: string): string => text.replace(/[.,]/, separator);
+  const createError = (alternative: string): DecimalInputResult => ({
+    error: `“${text}” could mean two things. Type ${replaceSeparator("")}, or ${alternative}.`,
+  });
+  if (kind === "amount") {
+    return hasMinorUnits(currency)
+      ? createError("use at most 2 decimals")
+      : { value: replaceSeparator("") };
+  }
+
+  // A rate to a currency such as VND can be in the thousands, and so be typed with grouping.
+  const localDecimal = replaceSeparator(DEVICE_LOCALE.decimalSeparator ?? ".");
+  const isDecimal = hasMinorUnits(currency) || text === localDecimal;
+  return isDecimal ? { value: replaceSeparator(".") } : createError(localDecimal);
+}
+
+function checkRange(value: Big, { kind }: DecimalInputOptions): DecimalInputResult {
   const maxDecimalPlaces = kind === "amount" ? AMOUNT_DECIMAL_PLACES : RATE_DECIMAL_PLACES;
   if (value.eq(0)) return { error: "Enter a number above 0." };
   if (!value.round(maxDecimalPlaces).eq(value)) {
