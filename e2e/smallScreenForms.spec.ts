@@ -6,7 +6,9 @@ import {
   getTextbox,
   openTab,
   pressButton,
+  scrollScreen,
   signIn,
+  waitForOverlaysToClose,
 } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { getItemRow, openItinerary, uploadItinerary } from "./support/itinerary";
@@ -70,6 +72,8 @@ test("Save scrolls to a missing date that is below the screen", async ({ page, a
   for (const name of ["Zagreb", "Split", "Sarajevo", "Mostar", "Kotor"]) {
     await addDestination(page, name, new RegExp(`^${name},`));
   }
+  await waitForOverlaysToClose(page);
+  await scrollScreen(page, -1000);
   await expect(getButton(page, /^Start date:/)).not.toBeInViewport();
 
   await pressButton(page, "Save");

@@ -12,7 +12,7 @@ import { ErrorScreen } from "@/providers/ErrorScreen";
 import { RuntimeProvider } from "@/providers/RuntimeProvider";
 import { ThemeProvider } from "@/providers/ThemeProvider";
 import type { DeviceServices } from "@/shared/device/DeviceServices";
-import { FONT_FILES } from "@/shared/theme/typography";
+import { FONT_FILES } from "@/shared/theme/fontFiles";
 import { ICON_FONT_FILES } from "@/shared/ui/Icon";
 import { OverlayHost } from "@/shared/ui/overlay/OverlayHost";
 

@@ -11,6 +11,7 @@ type InputDevice = Record<"press" | "move" | "release", (point: Point) => Promis
 
 /** Waits without Playwright's actionability retries, which scroll the list. */
 async function getStableBox(target: Locator) {
+  await expect(target.page().getByTestId("touch-blocker")).toHaveCount(0);
   await expect(target).toBeInViewport();
   await (await target.elementHandle())!.waitForElementState("stable");
   return (await target.boundingBox())!;

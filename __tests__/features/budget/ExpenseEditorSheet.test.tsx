@@ -134,3 +134,26 @@ it("offers no rate that converts to another trip currency", async () => {
   await chooseCurrency("THB");
   expect(screen.getByLabelText("Rate")).toHaveDisplayValue("");
 });
+
+it("restores an expense's own rate when its currency is chosen again", async () => {
+  await openBudget([
+    createExpense({ ...THB_FIELDS, note: "First" }),
+    createExpense({ ...THB_FIELDS, rate: "0.03", createdAt: "2027-01-02T00:00:00.000Z" }),
+  ]);
+  await pressButton("First");
+  await chooseCurrency("JPY");
+  await chooseCurrency("THB");
+  expect(screen.getByLabelText("Rate")).toHaveDisplayValue("0.026");
+});
+
+it("stops offering to undo a new expense once it is edited", async () => {
+  await openBudget();
+  await pressButton("Add expense");
+  await enterText("Amount", "12");
+  await pressButton("Save");
+  await pressButton("Food");
+  await enterText("Amount", "21");
+  await pressButton("Save");
+  expect(getHeadlineAmount()).toHaveTextContent("€21.00");
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+});

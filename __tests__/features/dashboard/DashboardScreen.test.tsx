@@ -7,7 +7,12 @@ import {
   createTrip,
   DEFAULT_TRIP_ID,
 } from "../../../dev/demo/factories";
-import { renderSignedInApp, runActionAndFlush } from "../../support/renderApp";
+import {
+  enterText,
+  pressButton,
+  renderSignedInApp,
+  runActionAndFlush,
+} from "../../support/renderApp";
 
 const trip = createTrip({ id: DEFAULT_TRIP_ID });
 
@@ -108,4 +113,12 @@ it("shows the next day when midnight passes", async () => {
   );
   await runActionAndFlush(() => clock.advanceTime(60_000));
   expect(getUpNextTitles()).toEqual(["Tuesday"]);
+});
+
+it("keeps a half-typed expense when the trip ends at midnight", async () => {
+  const { clock } = await renderSignedInApp({ trip: [trip] }, "2027-03-05T23:59");
+  await pressButton("Add expense");
+  await enterText("Amount", "33");
+  await runActionAndFlush(() => clock.advanceTime(60_000));
+  expect(screen.getByLabelText("Amount")).toHaveDisplayValue("33");
 });

@@ -72,6 +72,21 @@ it("keeps the day for the next item after Save and add another", async () => {
   ]);
 });
 
+it("closes on Save when nothing was typed after Save and add another", async () => {
+  await openNewItemEditor();
+  await enterText("Title", "A");
+  await pressButton("Save and add another");
+  await pressButton("Save");
+  expect(screen.queryByLabelText("Title")).toBeNull();
+});
+
+it("names the day of a new item, whose row may be off screen", async () => {
+  await openNewItemEditor();
+  await enterText("Title", "A");
+  await pressButton("Save");
+  expect(screen.getByText("Added to Day 2")).toBeOnTheScreen();
+});
+
 it("saves a typed place name without a position while offline", async () => {
   const device = await openNewItemEditor();
   device.connectivity.isOnline = false;

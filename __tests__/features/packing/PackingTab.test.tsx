@@ -100,6 +100,14 @@ it("adds an item to the filtered category", async () => {
   ]);
 });
 
+it("keeps a typed name during a visit to another tab", async () => {
+  await openPacking();
+  await enterText("Add an item", "Padlock");
+  await openTab("Budget");
+  await openTab("Packing");
+  expect(screen.getByLabelText("Add an item")).toHaveDisplayValue("Padlock");
+});
+
 it("keeps a name that is too long, with an error", async () => {
   await openPacking();
   await enterText("Add an item", "x".repeat(51));

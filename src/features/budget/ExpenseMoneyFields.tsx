@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { type Control, useController, useWatch } from "react-hook-form";
+import { type Control, useController, useFormState, useWatch } from "react-hook-form";
 import { Pressable, View } from "react-native";
 
 import { MAX_COMPACT_FONT_SCALE } from "@/shared/theme/layout";
@@ -35,6 +35,7 @@ export function AmountField({
   autoFocus,
 }: Props & { suggestedCodes: string[]; autoFocus: boolean }): ReactElement {
   const openOverlay = useOpenOverlay();
+  const { defaultValues } = useFormState({ control });
   const amount = useWatch({ control, name: "amount" });
   const { field: currency } = useController({ control, name: "currency" });
   const { field: conversion } = useController({ control, name: "conversion" });
@@ -42,7 +43,10 @@ export function AmountField({
   function changeCurrency(code: string): void {
     if (code === currency.value) return;
     currency.onChange(code);
-    conversion.onChange(toRateConversion(lastRates.get(code)));
+    const isInitialCurrency = code === defaultValues?.currency;
+    conversion.onChange(
+      isInitialCurrency ? defaultValues.conversion : toRateConversion(lastRates.get(code)),
+    );
   }
 
   return (

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { ExpenseEditorSheet } from "@/features/budget/ExpenseEditorSheet";
 import { groupTrips } from "@/features/trips/groupTrips";
 import type { Trip } from "@/shared/sync/entities";
 import { useSyncRefreshControl } from "@/shared/sync/useSyncRefreshControl";
@@ -9,6 +10,7 @@ import { Button } from "@/shared/ui/Button";
 import { Card } from "@/shared/ui/Card";
 import { EmptyState } from "@/shared/ui/EmptyState";
 import { LIST_PROPS } from "@/shared/ui/listProps";
+import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { SectionLabel } from "@/shared/ui/SectionLabel";
 import { useToday } from "@/shared/utils/useClock";
 
@@ -25,6 +27,8 @@ function buildSectionRows(title: string, trips: Trip[]): Row[] {
 type Props = { trips: Trip[]; onNewTrip: () => void };
 
 export function TripList({ trips, onNewTrip }: Props): ReactElement {
+  // Up next can unmount at midnight, which would close a sheet that it had opened.
+  const openOverlay = useOpenOverlay();
   const today = useToday();
   const refreshControl = useSyncRefreshControl();
   const { ongoing, upcoming, past, currentTrip } = groupTrips(trips, today);
@@ -50,7 +54,11 @@ export function TripList({ trips, onNewTrip }: Props): ReactElement {
         currentTrip ? (
           <View className="-mt-2 pb-2.5">
             <SectionLabel title="Up next" />
-            <UpNextCard trip={currentTrip} today={today} />
+            <UpNextCard
+              trip={currentTrip}
+              today={today}
+              onAddExpense={() => openOverlay(<ExpenseEditorSheet trip={currentTrip} />)}
+            />
           </View>
         ) : (
           <NextTripPrompt onNewTrip={onNewTrip} />

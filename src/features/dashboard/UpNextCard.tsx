@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 
-import { ExpenseEditorSheet } from "@/features/budget/ExpenseEditorSheet";
 import { selectItemsByDate } from "@/features/itinerary/sortDayItems";
 import type { Trip } from "@/shared/sync/entities";
 import { useTripRecords } from "@/shared/sync/hooks";
@@ -13,7 +12,6 @@ import { Card } from "@/shared/ui/Card";
 import type { CoverLayout } from "@/shared/ui/cover/coverLayouts";
 import { CoverTitle } from "@/shared/ui/cover/CoverTitle";
 import { RouteCover } from "@/shared/ui/cover/RouteCover";
-import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
 import { Text } from "@/shared/ui/Text";
 import { countDays } from "@/shared/utils/dates";
 import { formatDate } from "@/shared/utils/formatDates";
@@ -35,11 +33,10 @@ function createCardCoverLayout(width: number): CoverLayout {
   };
 }
 
-type Props = { trip: Trip; today: string };
+type Props = { trip: Trip; today: string; onAddExpense: () => void };
 
-export function UpNextCard({ trip, today }: Props): ReactElement {
+export function UpNextCard({ trip, today, onAddExpense }: Props): ReactElement {
   const navigation = useNavigation();
-  const openOverlay = useOpenOverlay();
   const items = useTripRecords("itineraryItem", trip.id);
   const isNarrow = useIsNarrowLayout();
   const cardWidth = useWindowDimensions().width - 2 * GUTTER_WIDTH;
@@ -98,7 +95,7 @@ export function UpNextCard({ trip, today }: Props): ReactElement {
             variant="secondary"
             icon={isNarrow ? undefined : "add"}
             label="Add expense"
-            onPress={() => openOverlay(<ExpenseEditorSheet trip={trip} />)}
+            onPress={onAddExpense}
             className="grow"
           />
         </View>

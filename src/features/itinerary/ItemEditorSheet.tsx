@@ -52,19 +52,18 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
     if (lastAdded) setFocus("title");
   }, [lastAdded, setFocus]);
 
+  function createItem(fields: ItemFormOutput, undoMessage?: string): Promise<boolean> {
+    return commitChanges(
+      addItem(items, { ...fields, id: randomUUID(), tripId: trip.id }),
+      undoMessage,
+    );
+  }
+
   function storeItem(fields: ItemFormOutput): Promise<boolean> {
     const sectionName = formatSectionName(trip, fields.date);
-    if (!item) {
-      const changes = addItem(items, { ...fields, id: randomUUID(), tripId: trip.id });
-      // An item added to another day may be off screen.
-      return commitChanges(
-        changes,
-        fields.date === initialDate ? undefined : `Added to ${sectionName}`,
-      );
-    }
-    const changes = updateItem(items, item, pickChangedFields(item, fields));
+    if (!item) return createItem(fields, `Added to ${sectionName}`);
     return commitChanges(
-      changes,
+      updateItem(items, item, pickChangedFields(item, fields)),
       fields.date === item.date ? undefined : `Moved to ${sectionName}`,
     );
   }
@@ -74,7 +73,7 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
   });
 
   const saveAndAddAnother = handleSubmit(async (fields) => {
-    if (!(await storeItem(fields))) return;
+    if (!(await createItem(fields))) return;
     reset(createEmptyFormValues(fields.date));
     setLastAdded(fields);
   });
@@ -87,7 +86,7 @@ export function ItemEditorSheet({ trip, item, initialDate = null }: Props): Reac
 
   const footer = (
     <FormButtons
-      onSave={saveAndClose}
+      onSave={lastAdded && !isDirty ? close : saveAndClose}
       isSaveDisabled={isSubmitting}
       onDelete={item && (() => deleteAndClose(item))}
     >

@@ -2,7 +2,6 @@ import {
   memo,
   type ReactElement,
   useCallback,
-  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -20,6 +19,7 @@ import {
   type ReorderableListHandle,
   type RowDragState,
 } from "@/shared/ui/reorder/ReorderableList";
+import { useRetainedState } from "@/shared/ui/useRetainedState";
 import { listDates } from "@/shared/utils/dates";
 import { useCurrentTime, useToday } from "@/shared/utils/useClock";
 
@@ -45,9 +45,6 @@ type Props = {
    * touch, because resizing the header would move the list under the finger.
    */
   onScroll: (offset: number, initialOffset: number) => void;
-  /** The section to open at, instead of today. */
-  initialSectionIndex: number | undefined;
-  onUnmount: (activeSectionIndex: number) => void;
 };
 
 export const ItineraryTab = memo(function ItineraryTab({
@@ -55,8 +52,6 @@ export const ItineraryTab = memo(function ItineraryTab({
   items,
   maxHeight,
   onScroll,
-  initialSectionIndex,
-  onUnmount,
 }: Props): ReactElement {
   const openOverlay = useOpenOverlay();
   const today = useToday();
@@ -80,14 +75,11 @@ export const ItineraryTab = memo(function ItineraryTab({
   const unscheduledSection = sections.at(-1)!;
   const todayIndex = dates.indexOf(today);
 
-  const [activeIndex, setActiveIndex] = useState(initialSectionIndex ?? Math.max(todayIndex, 0));
+  const [activeIndex, setActiveIndex] = useRetainedState("sectionIndex", Math.max(todayIndex, 0));
   const activeSection = sections[activeIndex] ?? unscheduledSection;
   const [initialSection] = useState(activeSection);
   // `initialScrollIndex` alone scrolls only after the first layout, which shows a blank frame.
   useLayoutEffect(() => listRef.current?.scrollToOffset(initialSection.offset), [initialSection]);
-
-  const reportActiveIndex = useLatestCallback(() => onUnmount(activeIndex));
-  useEffect(() => reportActiveIndex, [reportActiveIndex]);
 
   const { runItemAction, handleDrop } = useItemActions(trip, items, sections);
   const openDayMenu = useOpenDayMenu(trip, items);

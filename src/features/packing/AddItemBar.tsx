@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useRef } from "react";
 import { Pressable, type TextInput as NativeTextInput, View } from "react-native";
 import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -9,6 +9,7 @@ import { TextInput } from "@/shared/ui/form/TextInput";
 import { Icon } from "@/shared/ui/Icon";
 import { MenuSheet } from "@/shared/ui/overlay/MenuSheet";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
+import { useRetainedState } from "@/shared/ui/useRetainedState";
 import { listKeys } from "@/shared/utils/collections";
 
 import { PACKING_CATEGORIES, type PackingCategory } from "./packingCategories";
@@ -25,7 +26,7 @@ type Props = {
 export function AddItemBar({ category, onCategoryChange, onAdd }: Props): ReactElement {
   const openOverlay = useOpenOverlay();
   const inputRef = useRef<NativeTextInput>(null);
-  const [text, setText] = useState("");
+  const [text, setText] = useRetainedState("newItemName", "");
   const bottomInset = useSafeAreaInsets().bottom;
   // This value is negative while the keyboard is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();

@@ -13,6 +13,7 @@ import {
   SectionedList,
   type SectionedListHandle,
 } from "@/shared/ui/SectionedList";
+import { useRetainedState } from "@/shared/ui/useRetainedState";
 import { listKeys, sortByOrder } from "@/shared/utils/collections";
 
 import { AddItemBar } from "./AddItemBar";
@@ -43,7 +44,10 @@ export function PackingTab({ trip, items }: { trip: Trip; items: PackingItem[] }
   const listRef = useRef<SectionedListHandle>(null);
   const commitChanges = useCommitChanges();
   const [filter, setFilter] = useState<PackingCategory | null>(null);
-  const [newItemCategory, setNewItemCategory] = useState<PackingCategory>("clothes");
+  const [newItemCategory, setNewItemCategory] = useRetainedState<PackingCategory>(
+    "newItemCategory",
+    "clothes",
+  );
   const sections = useMemo(() => buildSections(items, filter), [items, filter]);
   const { toggleItem, editItem, deleteItem, openCopySheet, openListMenu } = usePackingActions(
     trip.id,

@@ -12,6 +12,7 @@ import { SyncBanner } from "@/features/syncStatus/SyncBanner";
 import { useTripRecords } from "@/shared/sync/hooks";
 import { LightStatusBar } from "@/shared/ui/LightStatusBar";
 import { useOpenOverlay } from "@/shared/ui/overlay/useOpenOverlay";
+import { RetainedStateContext } from "@/shared/ui/useRetainedState";
 
 import { COLLAPSED_HEADER_HEIGHT, TripHeader } from "./TripHeader";
 import { TRIP_TAB_BAR_HEIGHT, type TripTab, TripTabBar } from "./TripTabBar";
@@ -38,8 +39,8 @@ export function TripDetailScreen({
     COLLAPSED_HEADER_HEIGHT -
     TRIP_TAB_BAR_HEIGHT;
   const [isHeaderCollapsed, setIsHeaderCollapsed] = useState(false);
-  // Itinerary unmounts while another tab is open, and returns to this section.
-  const [lastSectionIndex, setLastSectionIndex] = useState<number>();
+  // Only the open tab is mounted.
+  const [tabState] = useState(() => new Map<string, unknown>());
 
   useEffect(() => {
     if (!shouldAskForRates || !trip) return;
@@ -67,18 +68,18 @@ export function TripDetailScreen({
       <TripHeader trip={trip} isCollapsed={isHeaderCollapsed || tab !== "Itinerary"} />
       <TripTabBar activeTab={tab} onSelect={selectTab} />
       <SyncBanner />
-      {tab === "Itinerary" && itineraryItems && (
-        <ItineraryTab
-          trip={trip}
-          items={itineraryItems}
-          maxHeight={maxTabHeight}
-          onScroll={handleScroll}
-          initialSectionIndex={lastSectionIndex}
-          onUnmount={setLastSectionIndex}
-        />
-      )}
-      {tab === "Packing" && packingItems && <PackingTab trip={trip} items={packingItems} />}
-      {tab === "Budget" && expenses && <BudgetTab trip={trip} expenses={expenses} />}
+      <RetainedStateContext value={tabState}>
+        {tab === "Itinerary" && itineraryItems && (
+          <ItineraryTab
+            trip={trip}
+            items={itineraryItems}
+            maxHeight={maxTabHeight}
+            onScroll={handleScroll}
+          />
+        )}
+        {tab === "Packing" && packingItems && <PackingTab trip={trip} items={packingItems} />}
+        {tab === "Budget" && expenses && <BudgetTab trip={trip} expenses={expenses} />}
+      </RetainedStateContext>
     </View>
   );
 }

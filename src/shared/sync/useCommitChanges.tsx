@@ -28,6 +28,8 @@ async function commitWithFeedback(
   changes: readonly RecordChange[],
   undoMessage?: string,
 ): Promise<boolean> {
+  // The previous action's Undo could also revert these changes.
+  runtime.toastStore.getState().hideToast();
   try {
     const inverseChanges = await runtime.localStore.commitChanges(changes);
     if (undoMessage !== undefined && inverseChanges.length > 0) {

@@ -17,15 +17,18 @@ type Props = {
   hasBottomBar?: boolean;
 };
 
-/** Stacks a screen's floating buttons above the current toast. Every screen with toasts has one. */
+/**
+ * Stacks the current toast above a screen's floating buttons, so that Undo never appears where a
+ * button has just been. Every screen with toasts has one.
+ */
 export function FloatingArea({ children, hasBottomBar = false }: Props): ReactElement {
   const isFocused = useIsFocused();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.area, { bottom: 16 + (hasTabBar || hasBottomBar ? 0 : insets.bottom) }]}>
-      {children}
       {isFocused && <Toast />}
+      {children}
     </View>
   );
 }

@@ -16,6 +16,8 @@ import type { OverlayEntry } from "./createOverlayStore";
 import { OverlayContext } from "./OverlayContext";
 
 const TRANSITION = { duration: 200, easing: Easing.out(Easing.cubic) };
+/** Longer than the transition, and than the interval between the taps of a double tap. */
+const TOUCH_BLOCK_DURATION_MS = 300;
 
 /**
  * Renders open sheets and dialogs above `children`. They are plain views rather than native
@@ -52,7 +54,7 @@ function OverlayLayer({
     progress.set(withTiming(isClosing ? 0 : 1, TRANSITION));
     const timeout = setTimeout(
       () => (isClosing ? removeOverlay(id) : setHasOpened(true)),
-      TRANSITION.duration,
+      TOUCH_BLOCK_DURATION_MS,
     );
     return () => clearTimeout(timeout);
   }, [id, isClosing, progress, removeOverlay]);
@@ -67,14 +69,11 @@ function OverlayLayer({
   );
 
   return (
-    <View
-      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
-      collapsable={false}
-      aria-hidden={!isActive}
-    >
+    <View style={StyleSheet.absoluteFill} collapsable={false} aria-hidden={!isActive}>
       <OverlayContext value={overlay}>{entry.element}</OverlayContext>
+      {(!hasOpened || isClosing) && (
+        <View testID="touch-blocker" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ closing: { pointerEvents: "none" } });
