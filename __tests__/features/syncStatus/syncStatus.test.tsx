@@ -76,7 +76,7 @@ describe("after 5 failed attempts", () => {
 
 it("names a change that the server rejected", async () => {
   await addItemWithHandler(() => createErrorResponse(404, "not_found"));
-  expect(screen.getByText(/Not saved: “Night market”/)).toBeOnTheScreen();
+  expect(screen.getByText(/Affected: “Night market”/)).toBeOnTheScreen();
 });
 
 it("reports a deletion that the server rejected", async () => {
@@ -84,7 +84,7 @@ it("reports a deletion that the server rejected", async () => {
   fakeApi.handlers.DELETE = () => createErrorResponse(404, "not_found");
   await pressButton("Night market");
   await pressButton("Delete");
-  expect(screen.getByText(/Not saved: 1 deletion/)).toBeOnTheScreen();
+  expect(screen.getByText(/Affected: 1 deletion/)).toBeOnTheScreen();
 });
 
 it.each([

@@ -11,7 +11,7 @@ const MARKER_RADIUS = 17;
 const TITLE_OFFSET = 22;
 const TITLE_SIZE = { width: 100, height: 32 };
 /** A marker this close to the top or the bottom gets no title, which the controls would cover. */
-const TITLE_MARGINS = { top: 215, bottom: 150 };
+const TITLE_MARGINS = { top: 215, bottom: 170 };
 const TITLE_SIDES = ["below", "above"] as const;
 
 type TitleSide = (typeof TITLE_SIDES)[number];

@@ -43,7 +43,7 @@ export function ProfileSection({ user }: { user: User }): ReactElement {
       </ListCard>
       {variables && (
         <RequestErrorBanner
-          prefix="Currency not saved. "
+          prefix={"Currency not saved\n"}
           error={error}
           onRetry={() => mutate(variables)}
         />

@@ -24,5 +24,5 @@ export function describeRejections(rejections: readonly RejectedChange[]): strin
   const parts = names.slice(0, MAX_NAMED_RECORD_COUNT);
   if (otherCount > 0) parts.push(formatCount(otherCount, "other change"));
   if (deletionCount > 0) parts.push(formatCount(deletionCount, "deletion"));
-  return `Not saved: ${parts.join(", ")}. The trip may have been deleted on another device.`;
+  return `Affected: ${parts.join(", ")}. The trip may have been deleted on another device.`;
 }
