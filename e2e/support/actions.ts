@@ -1,18 +1,25 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import type { Credentials } from "../../dev/demo/apiAccount";
 import { TEST_API_URL } from "../../dev/scripts/testAddresses";
 
-export function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole("button", { name, exact: true });
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true });
 }
 
 export function getTextbox(page: Page, name: string) {
   return page.getByRole("textbox", { name, exact: true });
 }
 
-export async function pressButton(scope: Page | Locator, name: string | RegExp) {
-  await getButton(scope, name).click();
+/** An overlay blocks touches while it opens and closes. */
+export async function waitForOverlayTransitions(page: Page) {
+  await page.waitForFunction(() => !document.querySelector("[data-testid=touch-blocker]"));
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  // Playwright scrolls the page each time it retries a blocked click.
+  await waitForOverlayTransitions(page);
+  await getButton(page, name).click();
 }
 
 export async function submitCredentials(page: Page, { email, password }: Credentials) {

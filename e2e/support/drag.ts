@@ -2,7 +2,7 @@
 
 import { expect, type Locator, type Page } from "@playwright/test";
 
-import { waitForFrames } from "./actions";
+import { waitForFrames, waitForOverlayTransitions } from "./actions";
 
 const PIXELS_PER_STEP = 16;
 
@@ -11,7 +11,7 @@ type InputDevice = Record<"press" | "move" | "release", (point: Point) => Promis
 
 /** Waits without Playwright's actionability retries, which scroll the list. */
 async function getStableBox(target: Locator) {
-  await expect(target.page().getByTestId("touch-blocker")).toHaveCount(0);
+  await waitForOverlayTransitions(target.page());
   await expect(target).toBeInViewport();
   await (await target.elementHandle())!.waitForElementState("stable");
   return (await target.boundingBox())!;
