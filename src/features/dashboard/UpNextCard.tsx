@@ -6,7 +6,7 @@ import { selectItemsByDate } from "@/features/itinerary/sortDayItems";
 import type { Trip } from "@/shared/sync/entities";
 import { useTripRecords } from "@/shared/sync/hooks";
 import { getTripPalette } from "@/shared/theme/colors";
-import { MAX_COMPACT_FONT_SCALE, GUTTER_WIDTH, useIsNarrowLayout } from "@/shared/theme/layout";
+import { GUTTER_WIDTH, MAX_COMPACT_FONT_SCALE, useIsWideLayout } from "@/shared/theme/layout";
 import { Button } from "@/shared/ui/Button";
 import { Card } from "@/shared/ui/Card";
 import type { CoverLayout } from "@/shared/ui/cover/coverLayouts";
@@ -38,7 +38,7 @@ type Props = { trip: Trip; today: string; onAddExpense: () => void };
 export function UpNextCard({ trip, today, onAddExpense }: Props): ReactElement {
   const navigation = useNavigation();
   const items = useTripRecords("itineraryItem", trip.id);
-  const isNarrow = useIsNarrowLayout();
+  const isWide = useIsWideLayout();
   const cardWidth = useWindowDimensions().width - 2 * GUTTER_WIDTH;
   const isOngoing = getTripState(trip, today) === "ongoing";
   const openTrip = (): void => navigation.navigate("TripDetail", { tripId: trip.id });
@@ -93,7 +93,7 @@ export function UpNextCard({ trip, today, onAddExpense }: Props): ReactElement {
           />
           <Button
             variant="secondary"
-            icon={isNarrow ? undefined : "add"}
+            icon={isWide ? "add" : undefined}
             label="Add expense"
             onPress={onAddExpense}
             className="grow"

@@ -37,7 +37,7 @@ function createHeaderCoverLayout(width: number, statusBarHeight: number): CoverL
     height: statusBarHeight + EXPANDED_HEADER_HEIGHT,
     routeBox: {
       left: width * 0.4,
-      top: statusBarHeight + 4,
+      top: statusBarHeight + 10,
       right: width - 76,
       bottom: statusBarHeight + 64,
     },
